@@ -1,0 +1,33 @@
+import type { Clock } from 'pg-boss';
+import type { Database } from './database/database.ts';
+import type { JobQueue } from './jobs/jobQueue.ts';
+import type { Mailer } from './providers/mailer.ts';
+import type { MediaStorage } from './providers/mediaStorage.ts';
+
+export interface ServerSettings {
+  /** Signs access tokens, refresh tokens and media links. The same on every process. */
+  signingSecret: string;
+  /** The address of the web app, used for links in e-mails. */
+  webAppUrl: string;
+  /** Origins, besides the API's own, that may call it from a browser. */
+  allowedOrigins: string[];
+  allowsSignUp: boolean;
+}
+
+export interface Dependencies {
+  database: Database;
+  clock: Clock;
+  mailer: Mailer;
+  mediaStorage: MediaStorage;
+  jobQueue: JobQueue;
+  settings: ServerSettings;
+}
+
+/** What one request or job runs with. `now` is read once, at its start. */
+export interface Context extends Dependencies {
+  now: Date;
+}
+
+export function createContext(dependencies: Dependencies): Context {
+  return { ...dependencies, now: new Date(dependencies.clock.now()) };
+}

@@ -1,0 +1,27 @@
+import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import type { AccountTables } from './tables/accounts.ts';
+import type { DocumentTables } from './tables/documents.ts';
+import type { PeopleTables } from './tables/people.ts';
+
+// prettier-ignore
+export interface Tables extends
+  AccountTables,
+  DocumentTables,
+  PeopleTables {}
+
+/** The connection pool, or a transaction on it. */
+export type Database = Kysely<Tables>;
+
+export function createDatabase(databaseUrl: string): Database {
+  const types = new pg.TypeOverrides();
+  // A DATE has no time zone; as a JavaScript Date it would shift with the process's zone.
+  types.setTypeParser(pg.types.builtins.DATE, (value) => value);
+
+  const pool = new pg.Pool({ connectionString: databaseUrl, types, options: '-c jit=off' });
+  // Without a listener, a dropped connection ends the process. The pool replaces it, and a running query rejects.
+  pool.on('error', () => {});
+  pool.on('connect', (client) => client.on('error', () => {}));
+
+  return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }), plugins: [new CamelCasePlugin()] });
+}

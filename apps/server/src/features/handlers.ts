@@ -1,0 +1,21 @@
+import type { Routes } from '@childcare/core/api/routes.ts';
+import type { Handlers } from '../http/handler.ts';
+import { accountHandlers } from './accounts/handlers.ts';
+import { documentHandlers } from './documents/handlers.ts';
+import { frameworkHandlers } from './frameworks/handlers.ts';
+import { mediaHandlers } from './media/handlers.ts';
+import { organisationHandlers } from './organisation/handlers.ts';
+import { peopleHandlers } from './people/handlers.ts';
+import { readingHandlers } from './reading/handlers.ts';
+import { templateHandlers } from './templates/handlers.ts';
+
+export const handlers: Handlers<Routes> = {
+  ...accountHandlers,
+  ...documentHandlers,
+  ...frameworkHandlers,
+  ...mediaHandlers,
+  ...organisationHandlers,
+  ...peopleHandlers,
+  ...readingHandlers,
+  ...templateHandlers,
+};

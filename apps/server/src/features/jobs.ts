@@ -1,0 +1,3 @@
+import type { Job } from '../jobs/jobQueue.ts';
+
+export const jobs: Job<never>[] = [];

@@ -1,0 +1,41 @@
+import { object, type InferType } from 'yup';
+import { booleanField, countField, enumField, idField, idListField, stringField, textField } from '../api/fields.ts';
+
+export const MEDIA_KINDS = ['photo', 'video', 'file'] as const;
+export type MediaKind = (typeof MEDIA_KINDS)[number];
+
+export const UPLOAD_STATES = ['queued', 'uploading', 'done', 'failed'] as const;
+export type UploadState = (typeof UPLOAD_STATES)[number];
+
+export const MAX_MEDIA_COUNT = 30;
+
+/** What an author says about one media item. Saving the document creates the row; its bytes are uploaded afterwards. */
+export const mediaDetailsSchema = object({
+  id: idField(),
+  kind: enumField(MEDIA_KINDS),
+  caption: textField(500),
+  /** The name of an attachment; null for photos and videos. */
+  fileName: textField(200).nullable(),
+  showsChildren: booleanField(),
+  childIds: idListField(60),
+  /** True while `childIds` came from the document having one child, not from the author. */
+  hasAutomaticTags: booleanField(),
+});
+
+/** An uploaded item as a reader gets it. Each link is a signed path on the API, valid for 15 minutes. */
+export const mediaViewSchema = object({
+  id: idField(),
+  kind: enumField(MEDIA_KINDS),
+  caption: stringField(),
+  fileName: stringField().nullable(),
+  width: countField(),
+  height: countField(),
+  bytes: countField(),
+  /** Base64; null for files. */
+  thumbhash: stringField().nullable(),
+  /** `thumbnail` and `preview` are JPEG copies of a photo or of a video's poster frame; null for files. */
+  links: object({ thumbnail: stringField().nullable(), preview: stringField().nullable(), original: stringField() }),
+});
+
+export type MediaDetails = InferType<typeof mediaDetailsSchema>;
+export type MediaView = InferType<typeof mediaViewSchema>;

@@ -1,0 +1,7 @@
+export default {
+  getProfile: {
+    caller: 'parent',
+    createInput: () => ({}),
+    permittedOutsiders: ['otherOrganisationAdmin', 'otherRoomEducator', 'otherFamilyParent'],
+  },
+};

@@ -1,0 +1,10 @@
+export default {
+  displayName: 'server',
+  rootDir: '..',
+  roots: ['<rootDir>/apps/server', '<rootDir>/packages', '<rootDir>/dev', '<rootDir>/test'],
+  testMatch: ['**/*.test.ts'],
+  testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/acceptance/'],
+  extensionsToTreatAsEsm: ['.ts'],
+  transform: { '\\.ts$': ['babel-jest', { presets: ['@babel/preset-typescript'], configFile: false, babelrc: false }] },
+  testTimeout: 60_000,
+};
