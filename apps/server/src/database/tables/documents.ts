@@ -65,6 +65,7 @@ export interface DocumentTables {
     fileName: string | null;
     showsChildren: Generated<boolean>;
     hasAutomaticTags: Generated<boolean>;
+    hasBeenShared: Generated<boolean>;
     sortIndex: number;
     uploadState: Generated<UploadState>;
     storageKey: string | null;
