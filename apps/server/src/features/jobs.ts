@@ -1,3 +1,4 @@
 import type { Job } from '../jobs/jobQueue.ts';
+import { deleteRemovedMediaFilesJob } from './media/deleteRemovedMediaFiles.ts';
 
-export const jobs: Job<never>[] = [];
+export const jobs: Job<never>[] = [deleteRemovedMediaFilesJob];

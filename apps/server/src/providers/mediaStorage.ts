@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, open, rename, rm } from 'node:fs/promises';
+import { glob, mkdir, open, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 
 export interface MediaStorage {
@@ -8,6 +8,8 @@ export interface MediaStorage {
   /** Moves a complete temporary file to `storageKey`. */
   storeFile(temporaryPath: string, storageKey: string): Promise<void>;
   getPath(storageKey: string): string;
+  /** The names of the files directly below `storageKey`; empty if there is no such directory. */
+  listFileNames(storageKey: string): Promise<string[]>;
   /** Removes the file at `storageKey`, or everything below it. */
   remove(storageKey: string): Promise<void>;
 }
@@ -30,6 +32,7 @@ export function createDiskMediaStorage(mediaDirectory: string): MediaStorage {
       await mkdir(path.dirname(getPath(storageKey)), { recursive: true });
       await rename(temporaryPath, getPath(storageKey));
     },
+    listFileNames: (storageKey) => Array.fromAsync(glob('*', { cwd: getPath(storageKey) })),
     async remove(storageKey) {
       await rm(getPath(storageKey), { recursive: true, force: true });
     },

@@ -7,6 +7,10 @@ export type MediaKind = (typeof MEDIA_KINDS)[number];
 export const UPLOAD_STATES = ['queued', 'uploading', 'done', 'failed'] as const;
 export type UploadState = (typeof UPLOAD_STATES)[number];
 
+/** `download` is the original as an attachment; a photo then carries its document's date. */
+export const MEDIA_VARIANTS = ['thumbnail', 'preview', 'original', 'download'] as const;
+export type MediaVariant = (typeof MEDIA_VARIANTS)[number];
+
 export const MAX_MEDIA_COUNT = 30;
 
 /** What an author says about one media item. Saving the document creates the row; its bytes are uploaded afterwards. */
@@ -31,9 +35,9 @@ export const mediaViewSchema = object({
   width: countField(),
   height: countField(),
   bytes: countField(),
-  /** Base64; null for files. */
+  /** Base64; null for a file, and for a video without a poster frame. */
   thumbhash: stringField().nullable(),
-  /** `thumbnail` and `preview` are JPEG copies of a photo or of a video's poster frame; null for files. */
+  /** `thumbnail` and `preview` are JPEG copies of a photo or of a video's poster frame; null with `thumbhash`. */
   links: object({ thumbnail: stringField().nullable(), preview: stringField().nullable(), original: stringField() }),
 });
 
