@@ -1,6 +1,7 @@
 import type { DocumentStatus, DocumentType } from '@childcare/core/documents/document.ts';
 import type { MediaKind, UploadState } from '@childcare/core/media/media.ts';
 import type { RichText } from '@childcare/core/richText/richText.ts';
+import type { TemplateSection } from '@childcare/core/templates/template.ts';
 import type { Generated, JSONColumnType } from 'kysely';
 
 export interface DocumentTables {
@@ -28,7 +29,7 @@ export interface DocumentTables {
     orgId: string;
     name: string;
     docType: DocumentType;
-    bodySkeleton: JSONColumnType<RichText>;
+    bodySkeleton: JSONColumnType<TemplateSection[]>;
     archived: Generated<boolean>;
   };
   document: {

@@ -1,4 +1,39 @@
 import type { documentRoutes } from '@childcare/core/documents/routes.ts';
 import type { Handlers } from '../../http/handler.ts';
+import { recordAuditEvent } from '../audit/recordAuditEvent.ts';
+import { deleteRemovedMediaFilesJob } from '../media/deleteRemovedMediaFiles.ts';
+import { archiveDocument, publishDocument, restoreDocument, returnDocument, submitDocument } from './changeStatus.ts';
+import { getEditableDocument, listOwnDrafts } from './editableDocuments.ts';
+import { listLinkableUsers } from './linkableUsers.ts';
+import { listReviewQueue } from './listReviewQueue.ts';
+import { lockDocument, requireAction } from './lockDocument.ts';
+import { saveDocument } from './saveDocument.ts';
 
-export const documentHandlers: Handlers<typeof documentRoutes> = {};
+export const documentHandlers: Handlers<typeof documentRoutes> = {
+  saveDocument,
+  getEditableDocument: (context, { docId }) => getEditableDocument(context, docId),
+  listOwnDrafts,
+  submitDocument,
+  publishDocument,
+  returnDocument,
+  archiveDocument,
+  restoreDocument,
+  listReviewQueue,
+  listLinkableUsers,
+
+  async deleteDraft(context, { docId }) {
+    const { database, actor, jobQueue } = context;
+    requireAction('delete', actor, await lockDocument(context, docId));
+    await database.deleteFrom('document').where('id', '=', docId).execute();
+    await jobQueue.enqueue(database, deleteRemovedMediaFilesJob, { orgId: actor.orgId, docId });
+    await recordAuditEvent(context, 'document.deleted', docId);
+    return {};
+  },
+
+  async setSelfPublish(context, { allowSelfPublish }) {
+    const { orgId } = context.actor;
+    await context.database.updateTable('organisation').set({ allowSelfPublish }).where('id', '=', orgId).execute();
+    await recordAuditEvent(context, 'self_publish.changed', orgId, { allowSelfPublish });
+    return {};
+  },
+};
