@@ -27,8 +27,9 @@ export function createJobQueue(databaseUrl: string, clock: Clock, logger: Fastif
   boss.on('error', (error) => logger.error(getLoggableError(error), 'job queue failed'));
 
   return {
-    async enqueue(database, job, data, startAfter) {
-      await boss.send(job.name, data, { db: fromKysely(database), ...(startAfter && { startAfter }) });
+    // Without startAfter, the insert would read the database's clock instead of the injected one.
+    async enqueue(database, job, data, startAfter = new Date(clock.now())) {
+      await boss.send(job.name, data, { db: fromKysely(database), startAfter });
     },
     async start(jobs, dependencies) {
       await boss.start();
