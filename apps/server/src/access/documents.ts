@@ -19,23 +19,43 @@ function isTaggedWith(childPredicate: Predicate): Predicate {
   )`;
 }
 
-export function isDocumentVisible(viewer: Viewer): Predicate {
+/** A viewer sees the union of these sets. Each has its own index, so a list reads them one by one. */
+export function listDocumentScopes(viewer: Viewer): Predicate[] {
   switch (viewer.role) {
     case 'admin':
-      return sql<SqlBool>`document.org_id = ${viewer.orgId}`;
+      return [sql<SqlBool>`document.org_id = ${viewer.orgId}`];
     case 'educator':
-      return sql<SqlBool>`(
-        (document.room_id is not null and ${isAnyOf('document.roomId', viewer.roomIds)})
-        or (document.room_id is null and document.author_id = ${viewer.userId})
-        or (document.status = 'published' and ${isTaggedWith(isAnyOf('child.roomId', viewer.roomIds))})
-      )`;
+      return [
+        ...viewer.roomIds.map(
+          (roomId) => sql<SqlBool>`(document.room_id is not null and document.room_id = ${roomId})`,
+        ),
+        sql<SqlBool>`(document.room_id is null and document.author_id = ${viewer.userId})`,
+        // The history of children who came from another room.
+        sql<SqlBool>`(
+          document.org_id = ${viewer.orgId} and document.status = 'published'
+          and (document.room_id is null or not ${isAnyOf('document.roomId', viewer.roomIds)})
+          and ${isTaggedWith(isAnyOf('child.roomId', viewer.roomIds))}
+        )`,
+      ];
     case 'parent':
-      return sql<SqlBool>`(
-        document.status = 'published' and not document.staff_only
-        and ${isTaggedWith(isAnyOf('child.id', viewer.childIds))}
-      )`;
+      return [
+        sql<SqlBool>`(
+          document.status = 'published' and not document.staff_only
+          and ${isTaggedWith(isAnyOf('child.id', viewer.childIds))}
+        )`,
+      ];
   }
 }
+
+export function isDocumentVisible(viewer: Viewer): Predicate {
+  return sql<SqlBool>`(${sql.join(listDocumentScopes(viewer), sql` or `)})`;
+}
+
+/** Lists and reports leave these documents out. A document without children is not one of them. */
+export const isAboutArchivedChildrenOnly: Predicate = sql<SqlBool>`(
+  select coalesce(bool_and(child.archived), false)
+  from document_child join child on child.id = document_child.child_id where document_child.doc_id = document.id
+)`;
 
 export async function requireDocument({ database, actor }: ActorContext, docId: string): Promise<VisibleDocument> {
   const document = await database

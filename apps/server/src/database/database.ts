@@ -3,12 +3,14 @@ import pg from 'pg';
 import type { AccountTables } from './tables/accounts.ts';
 import type { DocumentTables } from './tables/documents.ts';
 import type { PeopleTables } from './tables/people.ts';
+import type { ReadingTables } from './tables/reading.ts';
 
 // prettier-ignore
 export interface Tables extends
   AccountTables,
   DocumentTables,
-  PeopleTables {}
+  PeopleTables,
+  ReadingTables {}
 
 /** The connection pool, or a transaction on it. */
 export type Database = Kysely<Tables>;

@@ -2,20 +2,24 @@ import type { Routes } from '@childcare/core/api/routes.ts';
 import type { Handlers } from '../http/handler.ts';
 import { accountHandlers } from './accounts/handlers.ts';
 import { documentHandlers } from './documents/handlers.ts';
+import { engagementHandlers } from './engagement/handlers.ts';
 import { frameworkHandlers } from './frameworks/handlers.ts';
 import { mediaHandlers } from './media/handlers.ts';
 import { organisationHandlers } from './organisation/handlers.ts';
 import { peopleHandlers } from './people/handlers.ts';
+import { privacyHandlers } from './privacy/handlers.ts';
 import { readingHandlers } from './reading/handlers.ts';
 import { templateHandlers } from './templates/handlers.ts';
 
 export const handlers: Handlers<Routes> = {
   ...accountHandlers,
   ...documentHandlers,
+  ...engagementHandlers,
   ...frameworkHandlers,
   ...mediaHandlers,
   ...organisationHandlers,
   ...peopleHandlers,
+  ...privacyHandlers,
   ...readingHandlers,
   ...templateHandlers,
 };

@@ -1,10 +1,12 @@
 import type { InferType, Schema } from 'yup';
 import { accountRoutes } from '../accounts/routes.ts';
 import { documentRoutes } from '../documents/routes.ts';
+import { engagementRoutes } from '../engagement/routes.ts';
 import { frameworkRoutes } from '../frameworks/routes.ts';
 import { mediaRoutes } from '../media/routes.ts';
 import { organisationRoutes } from '../organisation/routes.ts';
 import { peopleRoutes } from '../people/routes.ts';
+import { privacyRoutes } from '../privacy/routes.ts';
 import { readingRoutes } from '../reading/routes.ts';
 import { templateRoutes } from '../templates/routes.ts';
 
@@ -12,10 +14,12 @@ import { templateRoutes } from '../templates/routes.ts';
 export const routes = {
   ...accountRoutes,
   ...documentRoutes,
+  ...engagementRoutes,
   ...frameworkRoutes,
   ...mediaRoutes,
   ...organisationRoutes,
   ...peopleRoutes,
+  ...privacyRoutes,
   ...readingRoutes,
   ...templateRoutes,
 };

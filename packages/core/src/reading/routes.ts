@@ -1,3 +1,40 @@
-import type { RouteTable } from '../api/route.ts';
+import { object } from 'yup';
+import { cursorField, emptySchema, idField, listField, pageField } from '../api/fields.ts';
+import { PARENT_ROLES, ROLES, STAFF_ROLES, type RouteTable } from '../api/route.ts';
+import { documentFiltersSchema } from './documentFilters.ts';
+import { documentListItemSchema, documentViewSchema, namedEntitySchema, timelineItemSchema } from './documentView.ts';
 
-export const readingRoutes = {} as const satisfies RouteTable;
+export const readingRoutes = {
+  listTimeline: {
+    summary: 'List the published documents about the caller’s children, newest first, as their family sees them',
+    method: 'GET',
+    path: '/timeline',
+    roles: PARENT_ROLES,
+    input: documentFiltersSchema.pick(['childId', 'search']).shape({ cursor: cursorField() }),
+    output: pageField(timelineItemSchema),
+  },
+  getDocument: {
+    summary: 'Get a document for reading; a parent gets their family’s version',
+    method: 'GET',
+    path: '/documents/:docId',
+    roles: ROLES,
+    input: object({ docId: idField() }),
+    output: documentViewSchema,
+  },
+  listDocuments: {
+    summary: 'Filter, search and sort the documents that the caller can see',
+    method: 'GET',
+    path: '/documents',
+    roles: STAFF_ROLES,
+    input: documentFiltersSchema.shape({ cursor: cursorField() }),
+    output: pageField(documentListItemSchema),
+  },
+  listDocumentAuthors: {
+    summary: 'List the admins, and the educators of the caller’s rooms, for the documentation list’s filter',
+    method: 'GET',
+    path: '/document-authors',
+    roles: STAFF_ROLES,
+    input: emptySchema,
+    output: object({ authors: listField(namedEntitySchema) }),
+  },
+} as const satisfies RouteTable;

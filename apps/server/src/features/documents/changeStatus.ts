@@ -4,6 +4,7 @@ import { getPublishErrors, getSubmitErrors } from '@childcare/core/documents/pub
 import { ConflictError } from '../../http/errors.ts';
 import type { ActorContext } from '../../http/handler.ts';
 import { recordAuditEvent } from '../audit/recordAuditEvent.ts';
+import { indexDocument } from '../privacy/indexDocument.ts';
 import { lockDocument, requireAction, requireNoPublishErrors, requireVersion } from './lockDocument.ts';
 
 type ChangedState = RouteOutput<'publishDocument'>;
@@ -29,6 +30,7 @@ async function updateStatus(context: ActorContext, docId: string, change: Status
     .set({ publishedAt: status === 'published' ? publishedAt : null })
     .where('docId', '=', docId)
     .execute();
+  await indexDocument(context, docId);
   return { version, status };
 }
 

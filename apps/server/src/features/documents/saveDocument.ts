@@ -4,6 +4,7 @@ import type { DocumentContent } from '@childcare/core/documents/documentContent.
 import { getPublishErrors } from '@childcare/core/documents/publishCheck.ts';
 import { requireRoom } from '../../access/rooms.ts';
 import type { ActorContext } from '../../http/handler.ts';
+import { indexDocument } from '../privacy/indexDocument.ts';
 import { lockDocument, requireAction, requireNoPublishErrors, requireVersion } from './lockDocument.ts';
 import { replaceMedia } from './replaceMedia.ts';
 import { replaceRelations } from './replaceRelations.ts';
@@ -89,5 +90,6 @@ export async function saveDocument(context: ActorContext, input: RouteInput<'sav
   await requireAddedReferences(context, docId, content);
   await replaceRelations(context, docId, content);
   await replaceMedia(context, docId, content.media);
+  await indexDocument(context, docId);
   return state;
 }

@@ -1,0 +1,67 @@
+import type { RouteInput } from '@childcare/core/api/routes.ts';
+import { canDeleteComment } from '@childcare/core/engagement/comment.ts';
+import { requireComment } from '../../access/comments.ts';
+import { ConflictError, ForbiddenError } from '../../http/errors.ts';
+import type { ActorContext } from '../../http/handler.ts';
+import { recordAuditEvent } from '../audit/recordAuditEvent.ts';
+import { lockDocument } from '../documents/lockDocument.ts';
+import { storeChildMentions } from '../privacy/storeChildMentions.ts';
+import { lockPublishedDocument, updateEngagementCounts } from './engagementCounts.ts';
+
+async function requireOwnEarlierComment(
+  { database, actor }: ActorContext,
+  docId: string,
+  commentId: string,
+): Promise<void> {
+  await database
+    .selectFrom('comment')
+    .select('id')
+    .where((eb) => eb.and({ id: commentId, docId, authorId: actor.userId }))
+    .executeTakeFirstOrThrow(() => new ConflictError('id_in_use', `commentId ${commentId} belongs to another comment`));
+}
+
+export async function addComment(context: ActorContext, input: RouteInput<'addComment'>): Promise<void> {
+  const { database, actor, now } = context;
+  const { docId, commentId, text } = input;
+  await lockPublishedDocument(context, docId);
+  const target = input.parentCommentId === null ? null : await requireComment(context, docId, input.parentCommentId);
+  const insertedRow = await database
+    .insertInto('comment')
+    .values({
+      id: commentId,
+      orgId: actor.orgId,
+      docId,
+      authorId: actor.userId,
+      // Threads have one level, and a staff reply has the audience of the comment that it answers.
+      parentCommentId: target && (target.parentCommentId ?? target.id),
+      familyUserId: actor.role === 'parent' ? actor.userId : (target?.familyUserId ?? null),
+      text,
+      createdAt: now,
+    })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  if (!insertedRow) {
+    return requireOwnEarlierComment(context, docId, commentId);
+  }
+  if (actor.role !== 'parent') {
+    await storeChildMentions(database, { orgId: actor.orgId, docId, commentId }, [text]);
+  }
+  await updateEngagementCounts(database, docId);
+}
+
+export async function deleteComment(
+  context: ActorContext,
+  { docId, commentId }: RouteInput<'deleteComment'>,
+): Promise<void> {
+  const { database, actor } = context;
+  await lockDocument(context, docId);
+  const { authorId } = await requireComment(context, docId, commentId);
+  if (!canDeleteComment(actor, authorId)) {
+    throw new ForbiddenError(`the caller is neither an admin nor the author of commentId ${commentId}`);
+  }
+  await database.updateTable('comment').set({ deleted: true, text: '' }).where('id', '=', commentId).execute();
+  await database.deleteFrom('childMention').where('docId', '=', docId).where('commentId', '=', commentId).execute();
+  await updateEngagementCounts(database, docId);
+  await recordAuditEvent(context, 'comment.deleted', commentId, { docId });
+}

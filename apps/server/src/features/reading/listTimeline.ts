@@ -1,0 +1,64 @@
+import { idField, timestampField } from '@childcare/core/api/fields.ts';
+import type { RouteInput, RouteOutput } from '@childcare/core/api/routes.ts';
+import { createExcerpt } from '@childcare/core/reading/createExcerpt.ts';
+import { sql, type NotNull, type SqlBool } from 'kysely';
+import { object } from 'yup';
+import { requireChildren } from '../../access/children.ts';
+import { isDocumentVisible } from '../../access/documents.ts';
+import { selectFamilyCandidates } from '../../access/familyProjection.ts';
+import { createPage, decodeCursor, PAGE_SIZE } from '../../database/paging.ts';
+import type { ActorContext } from '../../http/handler.ts';
+import { mapMediaView } from '../media/mapMediaView.ts';
+import { mapDocumentSummary, selectDocumentSummaries } from './documentSummary.ts';
+import { getReadableContent, uploadedMedia } from './readableContent.ts';
+import { matchesSearch } from './search.ts';
+
+const MAX_CARD_MEDIA_COUNT = 3;
+const sortKeySchema = object({ publishedAt: timestampField(), id: idField() });
+
+export async function listTimeline(
+  context: ActorContext,
+  { childId, search, cursor }: RouteInput<'listTimeline'>,
+): Promise<RouteOutput<'listTimeline'>> {
+  const { database, actor } = context;
+  if (childId !== undefined) {
+    await requireChildren(context, [childId]);
+  }
+  const sortKey = decodeCursor(cursor, sortKeySchema);
+  const isAfterCursor = sortKey
+    ? sql<SqlBool>`(tag.published_at, tag.doc_id) < (${sortKey.publishedAt}, ${sortKey.id})`
+    : sql<SqlBool>`tag.published_at is not null`;
+  // One index range per child; the outer query merges them.
+  const pageDocIds = sql<string>`(
+    select child_page.doc_id from unnest(${childId === undefined ? actor.childIds : [childId]}::uuid[]) as ward (id),
+    lateral (
+      select tag.doc_id from document_child as tag join document on document.id = tag.doc_id
+      where tag.child_id = ward.id and ${isAfterCursor} and ${isDocumentVisible(actor)} and ${matchesSearch(actor, search)}
+      order by tag.published_at desc, tag.doc_id desc limit ${PAGE_SIZE + 1}
+    ) as child_page
+  )`;
+  const rows = await selectDocumentSummaries(database, actor)
+    .select(['body', 'exemptPhrases', 'publishedAt'])
+    .select([uploadedMedia.as('media'), selectFamilyCandidates(actor).as('candidates')])
+    .where('document.id', 'in', pageDocIds)
+    .orderBy('publishedAt', 'desc')
+    .orderBy('document.id', 'desc')
+    .limit(PAGE_SIZE + 1)
+    .$narrowType<{ publishedAt: NotNull }>()
+    .execute();
+
+  const page = createPage(rows, ({ publishedAt, id }) => ({ publishedAt, id }));
+  const items = page.items.map((row) => {
+    const { title, body, media } = getReadableContent(actor, row);
+    const visualMedia = media.filter((item) => item.kind !== 'file');
+    return {
+      ...mapDocumentSummary(row),
+      title,
+      excerpt: createExcerpt(body),
+      media: visualMedia.slice(0, MAX_CARD_MEDIA_COUNT).map((item) => mapMediaView(context, item)),
+      mediaCount: visualMedia.length,
+      publishedAt: row.publishedAt.toISOString(),
+    };
+  });
+  return { items, nextCursor: page.nextCursor };
+}

@@ -1,0 +1,3 @@
+export default {
+  listNameCandidates: { caller: 'educator', createInput: ({ room }) => ({ roomId: room.id }) },
+};
