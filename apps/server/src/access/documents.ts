@@ -19,36 +19,50 @@ function isTaggedWith(childPredicate: Predicate): Predicate {
   )`;
 }
 
-/** A viewer sees the union of these sets. Each has its own index, so a list reads them one by one. */
-export function listDocumentScopes(viewer: Viewer): Predicate[] {
-  switch (viewer.role) {
-    case 'admin':
-      return [sql<SqlBool>`document.org_id = ${viewer.orgId}`];
-    case 'educator':
-      return [
-        ...viewer.roomIds.map(
-          (roomId) => sql<SqlBool>`(document.room_id is not null and document.room_id = ${roomId})`,
-        ),
-        sql<SqlBool>`(document.room_id is null and document.author_id = ${viewer.userId})`,
-        // The history of children who came from another room.
-        sql<SqlBool>`(
-          document.org_id = ${viewer.orgId} and document.status = 'published'
-          and (document.room_id is null or not ${isAnyOf('document.roomId', viewer.roomIds)})
-          and ${isTaggedWith(isAnyOf('child.roomId', viewer.roomIds))}
-        )`,
-      ];
-    case 'parent':
-      return [
-        sql<SqlBool>`(
-          document.status = 'published' and not document.staff_only
-          and ${isTaggedWith(isAnyOf('child.id', viewer.childIds))}
-        )`,
-      ];
-  }
+function isOwnDocumentWithoutRoom(viewer: Viewer): Predicate {
+  return sql<SqlBool>`(document.room_id is null and document.author_id = ${viewer.userId})`;
+}
+
+/** A published document of another room, about a child who is now in one of the viewer's rooms. */
+function isChildHistory(viewer: Viewer): Predicate {
+  return sql<SqlBool>`(
+    document.status = 'published' and (document.room_id is null or not ${isAnyOf('document.roomId', viewer.roomIds)})
+    and ${isTaggedWith(isAnyOf('child.roomId', viewer.roomIds))}
+  )`;
 }
 
 export function isDocumentVisible(viewer: Viewer): Predicate {
-  return sql<SqlBool>`(${sql.join(listDocumentScopes(viewer), sql` or `)})`;
+  switch (viewer.role) {
+    case 'admin':
+      return sql<SqlBool>`document.org_id = ${viewer.orgId}`;
+    case 'educator':
+      return sql<SqlBool>`(
+        (document.room_id is not null and ${isAnyOf('document.roomId', viewer.roomIds)})
+        or ${isOwnDocumentWithoutRoom(viewer)} or ${isChildHistory(viewer)}
+      )`;
+    case 'parent':
+      return sql<SqlBool>`(
+        document.status = 'published' and not document.staff_only
+        and ${isTaggedWith(isAnyOf('child.id', viewer.childIds))}
+      )`;
+  }
+}
+
+/** `isDocumentVisible` as a union of conditions that each have an index, so that a list reads one page of each. */
+export function listDocumentScopes(viewer: Viewer): Predicate[] {
+  if (viewer.role !== 'educator') {
+    return [isDocumentVisible(viewer)];
+  }
+  // The array makes the planner start from the rooms' children; it would otherwise scan the organisation in order.
+  const isAboutRoomChild = sql<SqlBool>`document.id = any(array(
+    select doc_id from document_child join child on child.id = document_child.child_id
+    where ${isAnyOf('child.roomId', viewer.roomIds)}
+  ))`;
+  return [
+    ...viewer.roomIds.map((roomId) => sql<SqlBool>`document.room_id = ${roomId}`),
+    isOwnDocumentWithoutRoom(viewer),
+    sql<SqlBool>`(${isAboutRoomChild} and ${isChildHistory(viewer)})`,
+  ];
 }
 
 /** Lists and reports leave these documents out. A document without children is not one of them. */

@@ -15,3 +15,4 @@ create index on document (author_id, occurred_on, created_at, id);
 create index on document (org_id, status, occurred_on, created_at, id) where status <> 'published';
 create index on document (org_id, left(lower(title), 100), id);
 create index on document (room_id, left(lower(title), 100), id);
+create index on document (org_id, type, occurred_on, created_at, id);

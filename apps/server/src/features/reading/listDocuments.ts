@@ -12,7 +12,7 @@ import type { ActorContext } from '../../http/handler.ts';
 import { mapMediaView, MEDIA_VIEW_COLUMNS } from '../media/mapMediaView.ts';
 import { getDocumentOrder, sortTitle } from './documentOrder.ts';
 import { mapDocumentSummary, selectDocumentSummaries } from './documentSummary.ts';
-import { matchesSearch } from './search.ts';
+import { createStaffSearchPredicate } from './search.ts';
 
 const eb = expressionBuilder<Tables, 'document'>();
 
@@ -52,11 +52,12 @@ export async function listDocuments(
     await requireChildren(context, [filters.childId]);
   }
   const order = getDocumentOrder(sort, cursor);
+  const matchesSearch = await createStaffSearchPredicate(database, actor, filters.search);
   // One index range per scope; the outer query merges them.
   const scopePages = listDocumentScopes(actor).map(
     (scope) => sql`(
       select document.id from document
-      where ${scope} and ${matchesFilters(filters)} and ${matchesSearch(actor, filters.search)}
+      where ${scope} and ${matchesFilters(filters)} and ${matchesSearch}
         and not ${isAboutArchivedChildrenOnly} and ${order.isAfterCursor}
       order by ${order.orderBy} limit ${PAGE_SIZE + 1}
     )`,
