@@ -55,7 +55,12 @@ export default defineConfig(
   },
   {
     files: ['apps/client/**'],
-    // Metro loads assets through require().
-    rules: { '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.(png|jpg|ttf)$'] }] },
+    rules: {
+      // Metro bundles every icon of the package's index.
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        { name: 'lucide-react-native', allowTypeImports: true, message: 'Import lucide-react-native/icons/<name>.' },
+      ],
+    },
   },
 );

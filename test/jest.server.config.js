@@ -3,7 +3,7 @@ export default {
   rootDir: '..',
   roots: ['<rootDir>/apps/server', '<rootDir>/packages', '<rootDir>/dev', '<rootDir>/test'],
   testMatch: ['**/*.test.ts'],
-  testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/acceptance/'],
+  testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/acceptance/', '<rootDir>/test/phone/'],
   extensionsToTreatAsEsm: ['.ts'],
   transform: { '\\.ts$': ['babel-jest', { presets: ['@babel/preset-typescript'], configFile: false, babelrc: false }] },
   testTimeout: 60_000,

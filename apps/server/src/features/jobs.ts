@@ -1,4 +1,6 @@
 import type { Job } from '../jobs/jobQueue.ts';
+import { sendEmailCodeJob } from './accounts/emailCodes.ts';
+import { sendInviteJob } from './accounts/invites.ts';
 import { deleteRemovedMediaFilesJob } from './media/deleteRemovedMediaFiles.ts';
 
-export const jobs: Job<never>[] = [deleteRemovedMediaFilesJob];
+export const jobs: Job<never>[] = [sendEmailCodeJob, sendInviteJob, deleteRemovedMediaFilesJob];

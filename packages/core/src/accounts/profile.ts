@@ -1,6 +1,6 @@
 import { object, type InferType } from 'yup';
 import { booleanField, enumField, idField, listField, stringField, timestampField } from '../api/fields.ts';
-import { ROLES } from '../api/route.ts';
+import { ROLES, type Role } from '../api/route.ts';
 import { roomSchema, serviceSchema } from '../organisation/organisation.ts';
 import { PHOTO_CONSENTS } from '../people/child.ts';
 import { SUBSCRIPTION_ACCESS_LEVELS, SUBSCRIPTION_STATUSES } from '../subscription/subscriptionAccess.ts';
@@ -40,3 +40,5 @@ export const profileSchema = object({
 
 export type Profile = InferType<typeof profileSchema>;
 export type Ward = InferType<typeof wardSchema>;
+
+export const ROLE_LABELS: Record<Role, string> = { admin: 'Admin', educator: 'Educator', parent: 'Parent' };

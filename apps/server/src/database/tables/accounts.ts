@@ -34,6 +34,9 @@ export interface AccountTables {
     createdAt: Date;
     refreshedAt: Date;
   };
+  emailCode: { email: string; codeHash: string; attemptCount: number; expiresAt: Date };
+  rateLimit: { email: string; action: string; attemptCount: number; expiresAt: Date };
+  invite: { orgId: string; userId: string; codeHash: string; expiresAt: Date };
   mutation: {
     orgId: string;
     userId: string;

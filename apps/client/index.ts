@@ -1,0 +1,9 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+import { App } from './src/App';
+import { createAppServices } from './src/app/createAppServices';
+import { createDevice } from './src/device/createDevice';
+
+const services = createAppServices(createDevice());
+
+registerRootComponent(() => createElement(App, { services }));

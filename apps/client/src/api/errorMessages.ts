@@ -1,0 +1,30 @@
+import { ApiError, NetworkError } from '@childcare/core/api/errors.ts';
+
+const DEFAULT_MESSAGE = 'Something went wrong on our side. Try again.';
+
+/** The user's words for each error code. */
+const ERROR_MESSAGES: Record<string, string> = {
+  forbidden: 'You no longer have access to this.',
+  invalid_input: 'Some details need fixing.',
+  invalid_text: 'The text has a character that can’t be saved. Retype any pasted part.',
+  network: 'Check your connection and try again.',
+  not_found: 'This is no longer here.',
+  request_too_large: 'This is too long to save. Shorten it and try again.',
+  session_ended: 'Sign in again to continue.',
+  subscription_inactive: "Your service's subscription is inactive",
+  timeout: 'That took too long. Try again.',
+};
+
+export function getErrorCodeMessage(errorCode: string): string {
+  return ERROR_MESSAGES[errorCode] ?? DEFAULT_MESSAGE;
+}
+
+export function getErrorMessage(error: unknown): string {
+  if (error instanceof NetworkError) {
+    return getErrorCodeMessage('network');
+  }
+  if (error instanceof ApiError) {
+    return Object.values(error.fieldErrors ?? {})[0] ?? getErrorCodeMessage(error.code);
+  }
+  return DEFAULT_MESSAGE;
+}

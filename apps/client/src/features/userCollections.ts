@@ -1,0 +1,5 @@
+import type { UserCollectionDefinition } from '../storage/userCollection';
+import { roomSelectionCollection } from './rooms/roomSelectionCollection';
+
+/** Every per-user collection. They are loaded before the user's first screen. */
+export const userCollections: UserCollectionDefinition<unknown>[] = [roomSelectionCollection];

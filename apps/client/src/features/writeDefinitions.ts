@@ -1,0 +1,4 @@
+import type { WriteDefinition } from '../sync/writeDefinition';
+
+/** Every write that can be queued. The outbox finds a stored entry's definition here by its route. */
+export const writeDefinitions: WriteDefinition[] = [];

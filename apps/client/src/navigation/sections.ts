@@ -1,0 +1,60 @@
+import { STAFF_ROLES, type Role } from '@childcare/core/api/route.ts';
+import type { LucideIcon } from 'lucide-react-native';
+import House from 'lucide-react-native/icons/house';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Settings from 'lucide-react-native/icons/settings';
+import type { Layout } from '../ui/layout';
+import type { Tone } from '../ui/tokens';
+import type { ScreenName } from './screenParams';
+
+/** A destination in the tab bar, the rail or the sidebar. "More" lists the ones that the current layout omits. */
+export interface NavigationSection {
+  screenName: ScreenName;
+  label: string;
+  /** For the tab bar and the rail. */
+  shortLabel?: string;
+  icon: LucideIcon;
+  tone?: Tone;
+  roles: readonly Role[];
+  layouts: readonly Layout[];
+}
+
+/** The prominent button of the navigation: Capture on phones and tablets, New document on computers. */
+export type NavigationAction = Pick<NavigationSection, 'screenName' | 'label' | 'icon' | 'roles' | 'layouts'>;
+
+const ALL_LAYOUTS = ['phone', 'tablet', 'computer'] as const;
+
+const SECTIONS: NavigationSection[] = [
+  { screenName: 'Home', label: 'Home', icon: House, roles: STAFF_ROLES, layouts: ALL_LAYOUTS },
+  {
+    screenName: 'Settings',
+    label: 'Settings',
+    icon: Settings,
+    tone: 'neutral',
+    roles: STAFF_ROLES,
+    layouts: ['computer'],
+  },
+  { screenName: 'Settings', label: 'Settings', icon: Settings, roles: ['parent'], layouts: ALL_LAYOUTS },
+  { screenName: 'More', label: 'More', icon: LayoutGrid, roles: STAFF_ROLES, layouts: ['phone', 'tablet'] },
+];
+
+const ACTIONS: NavigationAction[] = [];
+
+export function listSections(role: Role, layout: Layout): NavigationSection[] {
+  return SECTIONS.filter((section) => section.roles.includes(role) && section.layouts.includes(layout));
+}
+
+export function listOmittedSections(role: Role, layout: Layout): NavigationSection[] {
+  return SECTIONS.filter(
+    (section) => section.roles.includes(role) && !section.layouts.includes(layout) && section.screenName !== 'More',
+  );
+}
+
+export function findAction(role: Role, layout: Layout): NavigationAction | undefined {
+  return ACTIONS.find((action) => action.roles.includes(role) && action.layouts.includes(layout));
+}
+
+/** The phone's tabs form the tab navigator on every layout; all other screens are pushed on the stack. */
+export function listTabNames(role: Role): ScreenName[] {
+  return listSections(role, 'phone').map((section) => section.screenName);
+}

@@ -1,0 +1,6 @@
+import type { ScreenName } from './screenParams';
+
+/** The unread count beside each section. */
+export function useSectionCounts(): Partial<Record<ScreenName, number>> {
+  return {};
+}

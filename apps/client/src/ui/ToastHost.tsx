@@ -1,0 +1,4 @@
+/** Phones draw toasts natively, outside the component tree. */
+export function ToastHost(): null {
+  return null;
+}

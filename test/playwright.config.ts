@@ -1,0 +1,24 @@
+import { defineConfig } from '@playwright/test';
+import { findChromium } from '../dev/findChromium.ts';
+
+export default defineConfig({
+  globalSetup: './support/browser/buildWebApp.ts',
+  outputDir: '../artifacts/playwright',
+  reporter: 'list',
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  use: {
+    actionTimeout: 20_000,
+    locale: 'en-AU',
+    timezoneId: 'Australia/Sydney',
+    screenshot: 'only-on-failure',
+    launchOptions: {
+      executablePath: findChromium(),
+      args: ['--disable-background-networking', '--disable-component-update'],
+    },
+  },
+  projects: [
+    { name: 'browser', testDir: 'browser', testMatch: '*.spec.ts', use: { viewport: { width: 1440, height: 900 } } },
+    { name: 'screenshots', testDir: 'screenshots', testMatch: '*.screenshots.ts' },
+  ],
+});
