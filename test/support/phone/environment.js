@@ -1,9 +1,7 @@
-import { TestEnvironment } from 'jest-environment-node';
+import NativeEnvironment from 'jest-expo/src/preset/nativeEnvironment.js';
 
 /** Runs the real server beside the phone preset, whose module system cannot load the server's ES modules. */
-export default class PhoneEnvironment extends TestEnvironment {
-  customExportConditions = ['require', 'react-native'];
-
+export default class PhoneEnvironment extends NativeEnvironment {
   async setup() {
     await super.setup();
     const { startTestServer } = await import('../testServer.ts');
