@@ -12,6 +12,7 @@ import { handleError } from './http/handleError.ts';
 import { registerRoutes } from './http/registerRoutes.ts';
 import { registerWebApp } from './http/registerWebApp.ts';
 import { createJobQueue } from './jobs/jobQueue.ts';
+import { registerSocket } from './realtime/registerSocket.ts';
 
 export interface ServerOptions extends Omit<Dependencies, 'jobQueue'> {
   /** The address of `database`, for the connections that LISTEN. */
@@ -70,6 +71,7 @@ export async function createServer({ databaseUrl, webAppDirectory, ...providers 
     await dependencies.database.selectNoFrom((eb) => eb.lit(1).as('value')).execute();
     return { status: 'ok' };
   });
+  await registerSocket(app, dependencies, databaseUrl);
   registerRoutes(app, dependencies, handlers);
   if (webAppDirectory !== undefined) {
     registerWebApp(app, webAppDirectory);

@@ -4,6 +4,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { Connection } from '../api/connection';
 import { createUserApi, type UserApi } from '../api/createUserApi';
 import { createStoredQueryCache } from '../api/queryCache';
+import { createRealtime, type Realtime } from '../api/realtime';
 import type { Sessions } from '../api/sessions';
 import type { Device } from '../device/device';
 import { createStoredCollection, type StoredCollection } from '../storage/storedCollection';
@@ -16,6 +17,7 @@ export interface UserScope {
   device: Device;
   outbox: Outbox;
   api: UserApi;
+  realtime: Realtime;
   queryClient: QueryClient;
   getCollection<Item>(definition: UserCollectionDefinition<Item>): StoredCollection<Item>;
   /** Marks the routes' cached responses stale, and resolves when those on screen have been refetched. */
@@ -80,6 +82,7 @@ export async function loadUserScope(userId: string, dependencies: UserScopeDepen
     device,
     outbox,
     api,
+    realtime: createRealtime(userId, device, sessions),
     queryClient,
     getCollection,
     refreshProfile,

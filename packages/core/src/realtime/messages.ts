@@ -1,0 +1,26 @@
+import { object, string, type InferType } from 'yup';
+import { enumField } from '../api/fields.ts';
+
+export const SOCKET_PATH = '/socket';
+
+export type ChannelKind = 'doc' | 'room' | 'user';
+export type Channel = `${ChannelKind}:${string}`;
+
+/** An event says only that something changed. The client refetches, so filtering stays in the routes. */
+export type EventName = 'comment.new' | 'like.changed' | 'attendance.changed';
+
+export const clientMessageSchema = object({
+  type: enumField(['authenticate', 'subscribe', 'unsubscribe', 'ping']),
+  accessToken: string().optional(),
+  channel: string().optional(),
+});
+
+export type ClientMessage = InferType<typeof clientMessageSchema>;
+
+export type ServerMessage =
+  | { type: 'pong' }
+  | { type: 'subscribed' | 'refused'; channel: Channel }
+  | { type: 'event'; channel: Channel; name: EventName };
+
+/** The close code for a missing, expired or revoked token. */
+export const UNAUTHENTICATED_CLOSE_CODE = 4401;
