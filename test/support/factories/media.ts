@@ -1,6 +1,6 @@
 // Factories also load inside the phone preset, so they import no server module and reach it through `server`.
 import { randomUUID } from 'node:crypto';
-import { mkdir, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { crc32, deflateSync } from 'node:zlib';
 import { insertRow } from './people.ts';
@@ -67,4 +67,25 @@ export function createPhoto(server, values) {
 /** An uploaded file attachment, tagged with `children`. */
 export function createAttachment(server, values) {
   return createStoredMedia(server, { kind: 'file', fileName: 'Notes.txt', ...values }, ['bin'], Buffer.from('Notes'));
+}
+
+/** Reads a file of test/support/fixtures. Every test command runs in the repository's root. */
+export function readFixture(fileName) {
+  return readFile(path.resolve('test/support/fixtures', fileName));
+}
+
+/** Creates an item and sends `content` through the real upload route, as `author`. Returns the stored row. */
+export async function uploadMedia(server, { author, content, ...values }) {
+  const { id } = await createQueuedMedia(server, values);
+  await server.upload(author, 'uploadMedia', { mediaId: id }, content);
+  return getMediaRow(server, id);
+}
+
+export function getMediaRow(server, mediaId) {
+  return server.database.selectFrom('media').selectAll().where('id', '=', mediaId).executeTakeFirstOrThrow();
+}
+
+/** The names of a document's stored files. */
+export function listStoredFileNames(server, document) {
+  return server.dependencies.mediaStorage.listFileNames(`org/${document.orgId}/doc/${document.id}`);
 }

@@ -26,7 +26,15 @@ export const mediaDetailsSchema = object({
   hasAutomaticTags: booleanField(),
 });
 
-/** An uploaded item as a reader gets it. Each link is a signed path on the API, valid for 15 minutes. */
+/** Signed paths on the API, valid for 15 minutes. */
+export const mediaLinksSchema = object({
+  /** `thumbnail` and `preview` are JPEG copies of a photo or of a video's poster frame; null if there is neither. */
+  thumbnail: stringField().nullable(),
+  preview: stringField().nullable(),
+  original: stringField(),
+});
+
+/** An uploaded item as a reader gets it. */
 export const mediaViewSchema = object({
   id: idField(),
   kind: enumField(MEDIA_KINDS),
@@ -37,9 +45,9 @@ export const mediaViewSchema = object({
   bytes: countField(),
   /** Base64; null for a file, and for a video without a poster frame. */
   thumbhash: stringField().nullable(),
-  /** `thumbnail` and `preview` are JPEG copies of a photo or of a video's poster frame; null with `thumbhash`. */
-  links: object({ thumbnail: stringField().nullable(), preview: stringField().nullable(), original: stringField() }),
+  links: mediaLinksSchema,
 });
 
 export type MediaDetails = InferType<typeof mediaDetailsSchema>;
+export type MediaLinks = InferType<typeof mediaLinksSchema>;
 export type MediaView = InferType<typeof mediaViewSchema>;

@@ -1,6 +1,6 @@
 import type { MediaView } from '@childcare/core/media/media.ts';
 import type { ActorContext } from '../../http/handler.ts';
-import { createMediaLink } from './mediaLinks.ts';
+import { createMediaLinks } from './mediaLinks.ts';
 
 export type MediaViewRow = Omit<MediaView, 'links'>;
 
@@ -18,11 +18,5 @@ export const MEDIA_VIEW_COLUMNS = [
 /** The caller has checked access to `row`, and has redacted `caption` and `fileName` for a parent. */
 export function mapMediaView(context: ActorContext, row: MediaViewRow): MediaView {
   const { id, kind, caption, fileName, width, height, bytes, thumbhash } = row;
-  const hasImage = thumbhash !== null;
-  const links = {
-    thumbnail: hasImage ? createMediaLink(context, id, 'thumbnail') : null,
-    preview: hasImage ? createMediaLink(context, id, 'preview') : null,
-    original: createMediaLink(context, id, 'original'),
-  };
-  return { id, kind, caption, fileName, width, height, bytes, thumbhash, links };
+  return { id, kind, caption, fileName, width, height, bytes, thumbhash, links: createMediaLinks(context, row) };
 }

@@ -1,4 +1,4 @@
-import type { MediaVariant } from '@childcare/core/media/media.ts';
+import type { MediaLinks, MediaVariant } from '@childcare/core/media/media.ts';
 import { createHmac, timingSafeEqual } from 'node:crypto';
 import type { Context } from '../../context.ts';
 import { UnauthenticatedError } from '../../http/errors.ts';
@@ -26,6 +26,15 @@ export function createMediaLink(context: ActorContext, mediaId: string, variant:
   const expiresAt = context.now.getTime() + LINK_LIFETIME_MS;
   const signature = createSignature(context, { mediaId, variant, sessionId, expiresAt });
   return `/media/${mediaId}/files/${variant}?sessionId=${sessionId}&expiresAt=${expiresAt}&signature=${signature}`;
+}
+
+export function createMediaLinks(context: ActorContext, media: { id: string; thumbhash: string | null }): MediaLinks {
+  const hasImage = media.thumbhash !== null;
+  return {
+    thumbnail: hasImage ? createMediaLink(context, media.id, 'thumbnail') : null,
+    preview: hasImage ? createMediaLink(context, media.id, 'preview') : null,
+    original: createMediaLink(context, media.id, 'original'),
+  };
 }
 
 export function requireValidMediaLink(context: Context, link: LinkClaims & { signature: string }): void {
