@@ -6,6 +6,7 @@ import { engagementHandlers } from './engagement/handlers.ts';
 import { frameworkHandlers } from './frameworks/handlers.ts';
 import { mediaHandlers } from './media/handlers.ts';
 import { organisationHandlers } from './organisation/handlers.ts';
+import { pdfHandlers } from './pdf/handlers.ts';
 import { peopleHandlers } from './people/handlers.ts';
 import { privacyHandlers } from './privacy/handlers.ts';
 import { readingHandlers } from './reading/handlers.ts';
@@ -18,6 +19,7 @@ export const handlers: Handlers<Routes> = {
   ...frameworkHandlers,
   ...mediaHandlers,
   ...organisationHandlers,
+  ...pdfHandlers,
   ...peopleHandlers,
   ...privacyHandlers,
   ...readingHandlers,

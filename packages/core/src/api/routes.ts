@@ -5,6 +5,7 @@ import { engagementRoutes } from '../engagement/routes.ts';
 import { frameworkRoutes } from '../frameworks/routes.ts';
 import { mediaRoutes } from '../media/routes.ts';
 import { organisationRoutes } from '../organisation/routes.ts';
+import { pdfRoutes } from '../pdf/routes.ts';
 import { peopleRoutes } from '../people/routes.ts';
 import { privacyRoutes } from '../privacy/routes.ts';
 import { readingRoutes } from '../reading/routes.ts';
@@ -18,6 +19,7 @@ export const routes = {
   ...frameworkRoutes,
   ...mediaRoutes,
   ...organisationRoutes,
+  ...pdfRoutes,
   ...peopleRoutes,
   ...privacyRoutes,
   ...readingRoutes,
