@@ -2,5 +2,6 @@ import type { Job } from '../jobs/jobQueue.ts';
 import { sendEmailCodeJob } from './accounts/emailCodes.ts';
 import { sendInviteJob } from './accounts/invites.ts';
 import { deleteRemovedMediaFilesJob } from './media/deleteRemovedMediaFiles.ts';
+import { indexChildDocumentsJob } from './privacy/indexChildDocuments.ts';
 
-export const jobs: Job<never>[] = [sendEmailCodeJob, sendInviteJob, deleteRemovedMediaFilesJob];
+export const jobs: Job<never>[] = [sendEmailCodeJob, sendInviteJob, deleteRemovedMediaFilesJob, indexChildDocumentsJob];

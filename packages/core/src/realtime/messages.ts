@@ -7,7 +7,7 @@ export type ChannelKind = 'doc' | 'room' | 'user';
 export type Channel = `${ChannelKind}:${string}`;
 
 /** An event says only that something changed. The client refetches, so filtering stays in the routes. */
-export type EventName = 'comment.new' | 'like.changed' | 'attendance.changed';
+export type EventName = 'comment.new' | 'comment.deleted' | 'like.changed' | 'attendance.changed';
 
 export const clientMessageSchema = object({
   type: enumField(['authenticate', 'subscribe', 'unsubscribe', 'ping']),

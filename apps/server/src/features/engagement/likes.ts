@@ -1,4 +1,5 @@
 import type { ActorContext } from '../../http/handler.ts';
+import { publishEvent } from '../../realtime/publishEvent.ts';
 import { lockDocument } from '../documents/lockDocument.ts';
 import { lockPublishedDocument, updateEngagementCounts } from './engagementCounts.ts';
 
@@ -11,6 +12,7 @@ export async function likeDocument(context: ActorContext, docId: string): Promis
     .onConflict((conflict) => conflict.doNothing())
     .execute();
   await updateEngagementCounts(database, docId);
+  await publishEvent(database, { channel: `doc:${docId}`, name: 'like.changed' });
 }
 
 export async function unlikeDocument(context: ActorContext, docId: string): Promise<void> {
@@ -18,4 +20,5 @@ export async function unlikeDocument(context: ActorContext, docId: string): Prom
   await lockDocument(context, docId);
   await database.deleteFrom('documentLike').where('docId', '=', docId).where('userId', '=', actor.userId).execute();
   await updateEngagementCounts(database, docId);
+  await publishEvent(database, { channel: `doc:${docId}`, name: 'like.changed' });
 }

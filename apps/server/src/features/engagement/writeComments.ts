@@ -3,6 +3,7 @@ import { canDeleteComment } from '@childcare/core/engagement/comment.ts';
 import { requireComment } from '../../access/comments.ts';
 import { ConflictError, ForbiddenError } from '../../http/errors.ts';
 import type { ActorContext } from '../../http/handler.ts';
+import { publishEvent } from '../../realtime/publishEvent.ts';
 import { recordAuditEvent } from '../audit/recordAuditEvent.ts';
 import { lockDocument } from '../documents/lockDocument.ts';
 import { storeChildMentions } from '../privacy/storeChildMentions.ts';
@@ -25,6 +26,8 @@ export async function addComment(context: ActorContext, input: RouteInput<'addCo
   const { docId, commentId, text } = input;
   await lockPublishedDocument(context, docId);
   const target = input.parentCommentId === null ? null : await requireComment(context, docId, input.parentCommentId);
+  // A staff reply has the audience of the comment that it answers.
+  const familyUserId = actor.role === 'parent' ? actor.userId : (target?.familyUserId ?? null);
   const insertedRow = await database
     .insertInto('comment')
     .values({
@@ -32,9 +35,9 @@ export async function addComment(context: ActorContext, input: RouteInput<'addCo
       orgId: actor.orgId,
       docId,
       authorId: actor.userId,
-      // Threads have one level, and a staff reply has the audience of the comment that it answers.
+      // Threads have one level.
       parentCommentId: target && (target.parentCommentId ?? target.id),
-      familyUserId: actor.role === 'parent' ? actor.userId : (target?.familyUserId ?? null),
+      familyUserId,
       text,
       createdAt: now,
     })
@@ -48,6 +51,7 @@ export async function addComment(context: ActorContext, input: RouteInput<'addCo
     await storeChildMentions(database, { orgId: actor.orgId, docId, commentId }, [text]);
   }
   await updateEngagementCounts(database, docId);
+  await publishEvent(database, { channel: `doc:${docId}`, name: 'comment.new', parentId: familyUserId ?? undefined });
 }
 
 export async function deleteComment(
@@ -56,12 +60,17 @@ export async function deleteComment(
 ): Promise<void> {
   const { database, actor } = context;
   await lockDocument(context, docId);
-  const { authorId } = await requireComment(context, docId, commentId);
+  const { authorId, familyUserId } = await requireComment(context, docId, commentId);
   if (!canDeleteComment(actor, authorId)) {
     throw new ForbiddenError(`the caller is neither an admin nor the author of commentId ${commentId}`);
   }
   await database.updateTable('comment').set({ deleted: true, text: '' }).where('id', '=', commentId).execute();
   await database.deleteFrom('childMention').where('docId', '=', docId).where('commentId', '=', commentId).execute();
   await updateEngagementCounts(database, docId);
+  await publishEvent(database, {
+    channel: `doc:${docId}`,
+    name: 'comment.deleted',
+    parentId: familyUserId ?? undefined,
+  });
   await recordAuditEvent(context, 'comment.deleted', commentId, { docId });
 }

@@ -4,6 +4,7 @@ import { requireRoom } from '../../access/rooms.ts';
 import { NotFoundError } from '../../http/errors.ts';
 import type { Handlers } from '../../http/handler.ts';
 import { recordAuditEvent } from '../audit/recordAuditEvent.ts';
+import { enqueueIndexingIfRenamed } from '../privacy/indexChildDocuments.ts';
 
 export const peopleHandlers: Handlers<typeof peopleRoutes> = {
   async listRoomChildren(context, { roomId }) {
@@ -22,6 +23,7 @@ export const peopleHandlers: Handlers<typeof peopleRoutes> = {
 
   async saveChild(context, { childId, ...details }) {
     const { database, actor } = context;
+    await enqueueIndexingIfRenamed(context, childId, details);
     await database
       .insertInto('child')
       .values({ id: childId, orgId: actor.orgId, ...details })

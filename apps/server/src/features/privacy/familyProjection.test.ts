@@ -163,6 +163,18 @@ describe('stored names', () => {
     expect(await getDocument(parent, document)).toMatchObject({ title: 'With a friend' });
   });
 
+  test('include a preferred name that a tagged child gets after publishing', async () => {
+    const { admin, educator, parent, ownChild, otherChild } = await createTwoFamilies(server);
+    const values = { author: educator, children: [ownChild, otherChild], title: 'With Noey' };
+    const document = await createPublishedDocument(server, values);
+
+    await server.createApiClient(admin).saveChild({ ...otherChild, childId: otherChild.id, preferredName: 'Noey' });
+    await server.runJobs();
+
+    expect(await getDocument(parent, document)).toMatchObject({ title: 'With a friend' });
+    expect(await searchTimeline(parent, 'Noey')).toEqual([]);
+  });
+
   test('do not grow when the same text is saved again', async () => {
     const { educator, document } = await publishStoryNaming('Zara', { isInSameRoom: false });
 
