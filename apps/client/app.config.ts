@@ -20,6 +20,24 @@ const config: ExpoConfig = {
       'android.permission.SYSTEM_ALERT_WINDOW',
     ],
   },
+  plugins: [
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: 'The camera takes the photos and videos for an observation.',
+        microphonePermission: 'The microphone records the sound of the videos that you take.',
+        photosPermission: 'You choose which photos and videos to add to a document.',
+      },
+    ],
+    [
+      'expo-media-library',
+      {
+        photosPermission: 'You choose which photos and videos to add to a document.',
+        savePhotosPermission: 'The photos and videos that you download are saved to your library.',
+        granularPermissions: [],
+      },
+    ],
+  ],
   web: { output: 'single', lang: 'en-AU' },
   experiments: { baseUrl: '/app', reactCompiler: true },
 };

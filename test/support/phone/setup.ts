@@ -11,6 +11,13 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+// expo-video has no stand-in of its own. This one shows its source as the view's `source` property.
+jest.mock('expo-video', () => ({
+  useVideoPlayer: (source) => ({ source, play() {}, addListener: () => ({ remove() {} }) }),
+  VideoView: ({ player }) =>
+    jest.requireActual('react').createElement('VideoView', { testID: 'video', source: player.source }),
+}));
+
 // Jest has no layout engine, so FlashList is given a phone's size and one row height.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),

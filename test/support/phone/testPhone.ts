@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createInstanceCoordinator } from '../../../apps/client/src/device/createInstanceCoordinator.ts';
 import { createTestFiles } from './testFiles.ts';
+import { createTestCompressor, createTestPicker, createTestSharing } from './testMedia.ts';
 import { createTestNetwork } from './testNetwork.ts';
 
 /** The real server of this test file. */
@@ -38,6 +39,8 @@ function bindToProcess(service, appProcess) {
 /** Stands in for a phone's hardware. What it stores survives `killApp`. */
 export function createTestPhone() {
   const network = createTestNetwork();
+  const files = createTestFiles(network);
+  const picker = createTestPicker(files);
   const storageEntries = new Map();
   const keychainEntries = new Map();
   let appProcess = { isRunning: false };
@@ -46,7 +49,10 @@ export function createTestPhone() {
     network,
     storageEntries,
     storage: createStorage(storageEntries),
-    files: createTestFiles(network),
+    files,
+    picker,
+    compressor: createTestCompressor(files, picker),
+    sharing: createTestSharing(network),
     toasts: [],
     isKeychainLocked: false,
     clockSkewMs: 0,
@@ -70,6 +76,10 @@ export function createTestPhone() {
         network: bindToProcess(network, appProcess),
         storage: bindToProcess(phone.storage, appProcess),
         files: bindToProcess(phone.files, appProcess),
+        images: { clear: async () => {} },
+        picker: bindToProcess(picker, appProcess),
+        compressor: bindToProcess(phone.compressor, appProcess),
+        sharing: bindToProcess(phone.sharing, appProcess),
         credentials: bindToProcess(credentials, appProcess),
       };
     },

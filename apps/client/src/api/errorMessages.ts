@@ -1,9 +1,11 @@
 import { ApiError, NetworkError } from '@childcare/core/api/errors.ts';
+import { MEDIA_ERROR_MESSAGES } from '@childcare/core/media/mediaLimits.ts';
 
 const DEFAULT_MESSAGE = 'Something went wrong on our side. Try again.';
 
 /** The user's words for each error code. */
 const ERROR_MESSAGES: Record<string, string> = {
+  ...MEDIA_ERROR_MESSAGES,
   forbidden: 'You no longer have access to this.',
   invalid_input: 'Some details need fixing.',
   invalid_text: 'The text has a character that can’t be saved. Retype any pasted part.',

@@ -92,6 +92,7 @@ export async function loadUserScope(userId: string, dependencies: UserScopeDepen
       const cachedDefinitions = collectionDefinitions.filter((definition) => !definition.isUnsentWork);
       await Promise.all([
         queryCache.clear(),
+        device.images.clear(userId),
         ...cachedDefinitions.map((definition) => getCollection(definition).update(() => ({}))),
       ]);
     },

@@ -2,9 +2,13 @@ import { randomUUID } from 'expo-crypto';
 import { modelName, osName } from 'expo-device';
 import { createCredentialStore } from './createCredentialStore';
 import { createFeedback } from './createFeedback';
+import { createFileSharing } from './createFileSharing';
 import { createFileStore } from './createFileStore';
+import { createImageCache } from './createImageCache';
 import { createInstanceCoordinator } from './createInstanceCoordinator';
 import { createKeyValueStorage } from './createKeyValueStorage';
+import { createMediaCompressor } from './createMediaCompressor';
+import { createMediaPicker } from './createMediaPicker';
 import { createNetwork } from './createNetwork';
 import type { Device } from './device';
 import { getApiUrl } from './getApiUrl';
@@ -16,11 +20,15 @@ export function createDevice(): Device {
     name: modelName ?? osName ?? 'Computer',
     createId: randomUUID,
     getTime: Date.now,
+    compressor: createMediaCompressor(),
     credentials: createCredentialStore(),
     feedback: createFeedback(),
     files: createFileStore(),
+    images: createImageCache(),
     instances: createInstanceCoordinator(),
     network: createNetwork(apiUrl),
+    picker: createMediaPicker(),
+    sharing: createFileSharing(),
     storage: createKeyValueStorage(),
   };
 }

@@ -1,8 +1,12 @@
 import type { CredentialStore } from './credentialStore';
 import type { Feedback } from './feedback';
+import type { FileSharing } from './fileSharing';
 import type { FileStore } from './fileStore';
+import type { ImageCache } from './imageCache';
 import type { InstanceCoordinator } from './instanceCoordinator';
 import type { KeyValueStorage } from './keyValueStorage';
+import type { MediaCompressor } from './mediaCompressor';
+import type { MediaPicker } from './mediaPicker';
 import type { Network } from './network';
 
 /** Everything that the app needs from the phone or the browser. */
@@ -12,10 +16,14 @@ export interface Device {
   createId(): string;
   /** The device's own clock, in epoch milliseconds. It can be wrong; `serverClock` corrects it. */
   getTime(): number;
+  compressor: MediaCompressor;
   credentials: CredentialStore;
   feedback: Feedback;
   files: FileStore;
+  images: ImageCache;
   instances: InstanceCoordinator;
   network: Network;
+  picker: MediaPicker;
+  sharing: FileSharing;
   storage: KeyValueStorage;
 }

@@ -1,5 +1,6 @@
 import type { UserCollectionDefinition } from '../storage/userCollection';
+import { localFileCollection } from './media/localFiles';
 import { roomSelectionCollection } from './rooms/roomSelectionCollection';
 
 /** Every per-user collection. They are loaded before the user's first screen. */
-export const userCollections: UserCollectionDefinition<unknown>[] = [roomSelectionCollection];
+export const userCollections: UserCollectionDefinition<unknown>[] = [localFileCollection, roomSelectionCollection];

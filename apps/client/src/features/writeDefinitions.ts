@@ -1,4 +1,5 @@
 import type { WriteDefinition } from '../sync/writeDefinition';
+import { uploadWrites } from './media/mediaUploads';
 
 /** Every write that can be queued. The outbox finds a stored entry's definition here by its route. */
-export const writeDefinitions: WriteDefinition[] = [];
+export const writeDefinitions: WriteDefinition[] = [...uploadWrites];

@@ -12,12 +12,13 @@ export const MEDIA_VARIANTS = ['thumbnail', 'preview', 'original', 'download'] a
 export type MediaVariant = (typeof MEDIA_VARIANTS)[number];
 
 export const MAX_MEDIA_COUNT = 30;
+export const MAX_CAPTION_LENGTH = 500;
 
 /** What an author says about one media item. Saving the document creates the row; its bytes are uploaded afterwards. */
 export const mediaDetailsSchema = object({
   id: idField(),
   kind: enumField(MEDIA_KINDS),
-  caption: textField(500),
+  caption: textField(MAX_CAPTION_LENGTH),
   /** The name of an attachment; null for photos and videos. */
   fileName: textField(200).nullable(),
   showsChildren: booleanField(),
