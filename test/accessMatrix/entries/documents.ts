@@ -69,5 +69,6 @@ export default {
     createInput: () => ({ allowSelfPublish: false }),
     permittedOutsiders: ['otherOrganisationAdmin'],
   },
+  listSiblingGroups: { caller: 'educator', createInput: ({ room }) => ({ roomId: room.id }) },
   listLinkableUsers: { caller: 'educator', createInput: ({ room }) => ({ roomId: room.id }) },
 };

@@ -18,6 +18,8 @@ jest.mock('expo-video', () => ({
     jest.requireActual('react').createElement('VideoView', { testID: 'video', source: player.source }),
 }));
 
+jest.mock('react-native-webview', () => jest.requireActual('./TestWebView.tsx'));
+
 // Jest has no layout engine, so FlashList is given a phone's size and one row height.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),

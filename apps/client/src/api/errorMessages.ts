@@ -6,11 +6,14 @@ const DEFAULT_MESSAGE = 'Something went wrong on our side. Try again.';
 /** The user's words for each error code. */
 const ERROR_MESSAGES: Record<string, string> = {
   ...MEDIA_ERROR_MESSAGES,
+  document_status_conflict: 'Someone else has already moved this document on.',
+  document_version_conflict: 'This was also changed on another device. Open it to check.',
   forbidden: 'You no longer have access to this.',
   invalid_input: 'Some details need fixing.',
   invalid_text: 'The text has a character that can’t be saved. Retype any pasted part.',
   network: 'Check your connection and try again.',
   not_found: 'This is no longer here.',
+  publish_check_failed: 'It needs a child, a title and some text.',
   request_too_large: 'This is too long to save. Shorten it and try again.',
   session_ended: 'Sign in again to continue.',
   subscription_inactive: "Your service's subscription is inactive",

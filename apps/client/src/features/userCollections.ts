@@ -1,6 +1,11 @@
 import type { UserCollectionDefinition } from '../storage/userCollection';
+import { documentCollections } from './documents/documentCollections';
 import { localFileCollection } from './media/localFiles';
 import { roomSelectionCollection } from './rooms/roomSelectionCollection';
 
 /** Every per-user collection. They are loaded before the user's first screen. */
-export const userCollections: UserCollectionDefinition<unknown>[] = [localFileCollection, roomSelectionCollection];
+export const userCollections: UserCollectionDefinition<unknown>[] = [
+  ...documentCollections,
+  localFileCollection,
+  roomSelectionCollection,
+];

@@ -1,5 +1,6 @@
 import type { WriteDefinition } from '../sync/writeDefinition';
+import { documentWrites } from './documents/documentWrites';
 import { uploadWrites } from './media/mediaUploads';
 
 /** Every write that can be queued. The outbox finds a stored entry's definition here by its route. */
-export const writeDefinitions: WriteDefinition[] = [...uploadWrites];
+export const writeDefinitions: WriteDefinition[] = [...documentWrites, ...uploadWrites];

@@ -2,6 +2,7 @@ import { STAFF_ROLES, type Role } from '@childcare/core/api/route.ts';
 import type { LucideIcon } from 'lucide-react-native';
 import House from 'lucide-react-native/icons/house';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
 import type { Layout } from '../ui/layout';
 import type { Tone } from '../ui/tokens';
@@ -38,7 +39,9 @@ const SECTIONS: NavigationSection[] = [
   { screenName: 'More', label: 'More', icon: LayoutGrid, roles: STAFF_ROLES, layouts: ['phone', 'tablet'] },
 ];
 
-const ACTIONS: NavigationAction[] = [];
+const ACTIONS: NavigationAction[] = [
+  { screenName: 'Editor', label: 'New document', icon: Plus, roles: STAFF_ROLES, layouts: ['computer'] },
+];
 
 export function listSections(role: Role, layout: Layout): NavigationSection[] {
   return SECTIONS.filter((section) => section.roles.includes(role) && section.layouts.includes(layout));

@@ -125,6 +125,14 @@ export const documentRoutes = {
     input: object({ allowSelfPublish: booleanField() }),
     output: emptySchema,
   },
+  listSiblingGroups: {
+    summary: 'List the sets of children that share a guardian with a child of the room, for the family preview',
+    method: 'GET',
+    path: '/rooms/:roomId/sibling-groups',
+    roles: STAFF_ROLES,
+    input: object({ roomId: idField() }),
+    output: object({ groups: listField(listField(idField())) }),
+  },
   listLinkableUsers: {
     summary: 'List the educators and parents of the caller’s rooms by name, for the link picker',
     method: 'GET',

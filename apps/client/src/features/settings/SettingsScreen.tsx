@@ -5,6 +5,7 @@ import { Avatar } from '../../ui/Avatar';
 import { RowGroup } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
+import { DocumentSettings } from '../documents/DocumentSettings';
 import { SignOutRow } from './SignOutRow';
 
 export function SettingsScreen(): ReactElement {
@@ -18,6 +19,7 @@ export function SettingsScreen(): ReactElement {
           leading={<Avatar name={profile.name} size={52} />}
         />
       </RowGroup>
+      {profile.role === 'admin' && <DocumentSettings />}
       <RowGroup>
         <SignOutRow />
       </RowGroup>

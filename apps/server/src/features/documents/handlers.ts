@@ -6,6 +6,7 @@ import { archiveDocument, publishDocument, restoreDocument, returnDocument, subm
 import { getEditableDocument, listOwnDrafts } from './editableDocuments.ts';
 import { listLinkableUsers } from './linkableUsers.ts';
 import { listReviewQueue } from './listReviewQueue.ts';
+import { listSiblingGroups } from './listSiblingGroups.ts';
 import { lockDocument, requireAction } from './lockDocument.ts';
 import { saveDocument } from './saveDocument.ts';
 
@@ -20,6 +21,7 @@ export const documentHandlers: Handlers<typeof documentRoutes> = {
   restoreDocument,
   listReviewQueue,
   listLinkableUsers,
+  listSiblingGroups,
 
   async deleteDraft(context, { docId }) {
     const { database, actor, jobQueue } = context;
