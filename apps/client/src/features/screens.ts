@@ -1,5 +1,6 @@
 import { documentScreens } from './documents/screens';
 import { homeScreens } from './home/screens';
+import { readingScreens } from './reading/screens';
 import { settingsScreens } from './settings/screens';
 import { syncScreens } from './sync/screens';
 
@@ -7,6 +8,7 @@ import { syncScreens } from './sync/screens';
 export const screens = {
   ...documentScreens,
   ...homeScreens,
+  ...readingScreens,
   ...settingsScreens,
   ...syncScreens,
 };

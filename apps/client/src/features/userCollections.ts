@@ -1,11 +1,13 @@
 import type { UserCollectionDefinition } from '../storage/userCollection';
 import { documentCollections } from './documents/documentCollections';
+import { commentDraftCollection } from './engagement/commentDraftCollection';
 import { localFileCollection } from './media/localFiles';
 import { roomSelectionCollection } from './rooms/roomSelectionCollection';
 
 /** Every per-user collection. They are loaded before the user's first screen. */
 export const userCollections: UserCollectionDefinition<unknown>[] = [
   ...documentCollections,
+  commentDraftCollection,
   localFileCollection,
   roomSelectionCollection,
 ];

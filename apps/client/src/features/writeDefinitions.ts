@@ -1,6 +1,7 @@
 import type { WriteDefinition } from '../sync/writeDefinition';
 import { documentWrites } from './documents/documentWrites';
+import { engagementWrites } from './engagement/engagementWrites';
 import { uploadWrites } from './media/mediaUploads';
 
 /** Every write that can be queued. The outbox finds a stored entry's definition here by its route. */
-export const writeDefinitions: WriteDefinition[] = [...documentWrites, ...uploadWrites];
+export const writeDefinitions: WriteDefinition[] = [...documentWrites, ...engagementWrites, ...uploadWrites];

@@ -2,6 +2,7 @@ import { STAFF_ROLES, type Role } from '@childcare/core/api/route.ts';
 import type { LucideIcon } from 'lucide-react-native';
 import House from 'lucide-react-native/icons/house';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Library from 'lucide-react-native/icons/library';
 import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
 import type { Layout } from '../ui/layout';
@@ -27,6 +28,15 @@ const ALL_LAYOUTS = ['phone', 'tablet', 'computer'] as const;
 
 const SECTIONS: NavigationSection[] = [
   { screenName: 'Home', label: 'Home', icon: House, roles: STAFF_ROLES, layouts: ALL_LAYOUTS },
+  { screenName: 'Timeline', label: 'Home', icon: House, roles: ['parent'], layouts: ALL_LAYOUTS },
+  {
+    screenName: 'Documentation',
+    label: 'Documentation',
+    shortLabel: 'Documents',
+    icon: Library,
+    roles: STAFF_ROLES,
+    layouts: ALL_LAYOUTS,
+  },
   {
     screenName: 'Settings',
     label: 'Settings',

@@ -1,0 +1,146 @@
+import { DOCUMENT_STATUSES, DOCUMENT_TYPE_LABELS, DOCUMENT_TYPES } from '@childcare/core/documents/document.ts';
+import { getFullName } from '@childcare/core/people/child.ts';
+import type { DocumentFilters, DocumentSort } from '@childcare/core/reading/documentFilters.ts';
+import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
+import { useState, type ReactElement } from 'react';
+import { useRouteQuery } from '../../api/useRouteQuery';
+import { useProfile } from '../../app/contexts';
+import { Chip, ChipScroller } from '../../ui/Chip';
+import type { Option } from '../../ui/Choice';
+import { OptionSheet } from '../../ui/Select';
+import { useRoomChildren } from '../rooms/useRoomChildren';
+import { useRoomOptions } from '../rooms/useRoomOptions';
+import { DateRangeFilter } from './DateRangeFilter';
+import { DOCUMENT_STATUS_LABELS } from './DocumentBadges';
+import { OptionFilterChip } from './FilterChip';
+
+interface Props {
+  filters: DocumentFilters;
+  onChange(changes: DocumentFilters): void;
+}
+
+const TYPE_OPTIONS = DOCUMENT_TYPES.map((value) => ({ value, label: DOCUMENT_TYPE_LABELS[value] }));
+const STATUS_OPTIONS = DOCUMENT_STATUSES.map((value) => ({ value, label: DOCUMENT_STATUS_LABELS[value] }));
+const SORT_OPTIONS: Option<DocumentSort>[] = [
+  { value: 'date_descending', label: 'Newest first' },
+  { value: 'date_ascending', label: 'Oldest first' },
+  { value: 'title_ascending', label: 'Title, A to Z' },
+  { value: 'title_descending', label: 'Title, Z to A' },
+];
+
+function SortChip({ filters: { sort = 'date_descending' }, onChange }: Props): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+  const sortLabel = SORT_OPTIONS.find((option) => option.value === sort)?.label ?? '';
+  return (
+    <>
+      <Chip
+        icon={ArrowDownUp}
+        label={sort === 'date_descending' ? 'Sort' : sortLabel}
+        aria-label={`Sort: ${sortLabel}`}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <OptionSheet
+          label="Sort"
+          options={SORT_OPTIONS}
+          value={sort}
+          onChange={(value) => onChange({ sort: value })}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+function ChildFilter({ filters, onChange }: Props): ReactElement {
+  const { rooms } = useProfile();
+  const children = useRoomChildren(rooms.map((room) => room.id)).data ?? [];
+  const options = children
+    .filter((child) => filters.roomId === undefined || child.roomId === filters.roomId || child.id === filters.childId)
+    .map((child) => ({
+      value: child.id,
+      label: getFullName(child),
+      description: rooms.length > 1 ? rooms.find((room) => room.id === child.roomId)?.name : undefined,
+    }))
+    .sort((first, second) => first.label.localeCompare(second.label));
+  return (
+    <OptionFilterChip
+      label="Child"
+      options={options}
+      value={filters.childId}
+      onChange={(childId) => onChange({ childId })}
+    />
+  );
+}
+
+export function DocumentFilterBar({ filters, onChange }: Props): ReactElement {
+  const roomOptions = useRoomOptions();
+  const authors = useRouteQuery('listDocumentAuthors', {}).data?.authors ?? [];
+  const authorOptions = authors.map(({ id, name }) => ({ value: id, label: name }));
+  const chips = [
+    {
+      isActive: filters.roomId !== undefined,
+      element: (roomOptions.length > 1 || filters.roomId !== undefined) && (
+        <OptionFilterChip
+          key="room"
+          label="Room"
+          options={roomOptions}
+          value={filters.roomId}
+          onChange={(roomId) => onChange({ roomId })}
+        />
+      ),
+    },
+    {
+      isActive: filters.type !== undefined,
+      element: (
+        <OptionFilterChip
+          key="type"
+          label="Type"
+          options={TYPE_OPTIONS}
+          value={filters.type}
+          onChange={(type) => onChange({ type })}
+        />
+      ),
+    },
+    {
+      isActive: filters.childId !== undefined,
+      element: <ChildFilter key="child" filters={filters} onChange={onChange} />,
+    },
+    {
+      isActive: filters.authorId !== undefined,
+      element: (
+        <OptionFilterChip
+          key="author"
+          label="Educator"
+          options={authorOptions}
+          value={filters.authorId}
+          onChange={(authorId) => onChange({ authorId })}
+        />
+      ),
+    },
+    {
+      isActive: filters.status !== undefined,
+      element: (
+        <OptionFilterChip
+          key="status"
+          label="Status"
+          options={STATUS_OPTIONS}
+          value={filters.status}
+          onChange={(status) => onChange({ status })}
+        />
+      ),
+    },
+    {
+      isActive: (filters.fromDate ?? filters.toDate) !== undefined,
+      element: <DateRangeFilter key="dates" range={filters} onChange={onChange} />,
+    },
+  ];
+  // Active filters come first, so that none is hidden past the edge of a phone.
+  const activeChips = chips.filter((chip) => chip.isActive);
+  return (
+    <ChipScroller key={activeChips.length}>
+      <SortChip filters={filters} onChange={onChange} />
+      {[...activeChips, ...chips.filter((chip) => !chip.isActive)].map((chip) => chip.element)}
+    </ChipScroller>
+  );
+}
