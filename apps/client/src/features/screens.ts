@@ -1,3 +1,4 @@
+import { captureScreens } from './capture/screens';
 import { documentScreens } from './documents/screens';
 import { homeScreens } from './home/screens';
 import { readingScreens } from './reading/screens';
@@ -6,6 +7,7 @@ import { syncScreens } from './sync/screens';
 
 /** Every screen of a signed-in user. */
 export const screens = {
+  ...captureScreens,
   ...documentScreens,
   ...homeScreens,
   ...readingScreens,

@@ -1,4 +1,5 @@
 import type { UserCollectionDefinition } from '../storage/userCollection';
+import { captureCollection } from './capture/captureStore';
 import { documentCollections } from './documents/documentCollections';
 import { commentDraftCollection } from './engagement/commentDraftCollection';
 import { localFileCollection } from './media/localFiles';
@@ -6,6 +7,7 @@ import { roomSelectionCollection } from './rooms/roomSelectionCollection';
 
 /** Every per-user collection. They are loaded before the user's first screen. */
 export const userCollections: UserCollectionDefinition<unknown>[] = [
+  captureCollection,
   ...documentCollections,
   commentDraftCollection,
   localFileCollection,

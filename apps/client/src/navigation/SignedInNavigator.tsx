@@ -11,6 +11,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ComponentType, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useProfile } from '../app/contexts';
+import { useInterruptedCapture } from '../features/capture/useInterruptedCapture';
 import { screens } from '../features/screens';
 import { SyncBanner } from '../features/sync/SyncBanner';
 import { ScreenChromeContext, useLayout } from '../ui/layout';
@@ -65,6 +66,7 @@ function RegisteredScreen(): ReactElement {
 function TabsScreen(): ReactElement {
   const { role } = useProfile();
   const layout = useLayout();
+  useInterruptedCapture();
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}

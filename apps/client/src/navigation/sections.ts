@@ -1,5 +1,6 @@
 import { STAFF_ROLES, type Role } from '@childcare/core/api/route.ts';
 import type { LucideIcon } from 'lucide-react-native';
+import Camera from 'lucide-react-native/icons/camera';
 import House from 'lucide-react-native/icons/house';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Library from 'lucide-react-native/icons/library';
@@ -50,6 +51,7 @@ const SECTIONS: NavigationSection[] = [
 ];
 
 const ACTIONS: NavigationAction[] = [
+  { screenName: 'Capture', label: 'Capture', icon: Camera, roles: STAFF_ROLES, layouts: ['phone', 'tablet'] },
   { screenName: 'Editor', label: 'New document', icon: Plus, roles: STAFF_ROLES, layouts: ['computer'] },
 ];
 

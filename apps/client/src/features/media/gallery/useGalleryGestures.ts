@@ -85,7 +85,7 @@ export function useGalleryGestures({ item, index, count, viewport, onChangeIndex
     hitSlop: { bottom: isPhoto ? 0 : -VIDEO_CONTROLS_HEIGHT },
     onBegin: () => panMode.set(zoom.get().scale > 1 ? 'move' : 'undecided'),
     onUpdate: ({ translationX, translationY, changeX, changeY }) => {
-      if (panMode.get() === 'undecided' && translationX !== translationY) {
+      if (panMode.get() === 'undecided' && Math.hypot(translationX, translationY) > 0) {
         panMode.set(Math.abs(translationX) > Math.abs(translationY) ? 'page' : 'close');
       }
       if (panMode.get() === 'move') {
