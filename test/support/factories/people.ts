@@ -79,3 +79,16 @@ export async function createTwoFamilies(server, organisationValues = {}) {
   const otherParent = await createParent(server, { children: [otherChild], name: 'Wei Chen' });
   return { organisation, service, admin, room, educator, ownChild, otherChild, parent, otherParent };
 }
+
+/** The input of `saveChild`. */
+export function buildChildInput({ room, ...values }) {
+  const name = { firstName: 'Mia', lastName: 'Walker', preferredName: null };
+  const details = {
+    birthDate: '2023-07-01',
+    photoConsent: 'own_family',
+    bookedWeekdays: [1, 2],
+    alertText: '',
+    notes: '',
+  };
+  return { childId: randomUUID(), roomId: room.id, ...name, ...details, ...values };
+}

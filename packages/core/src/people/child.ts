@@ -41,3 +41,9 @@ export function getShortName(child: ChildName): string {
 export function getFullName(child: ChildName): string {
   return `${getShortName(child)} ${child.lastName}`.trim();
 }
+
+export const PHOTO_CONSENT_LABELS: Record<PhotoConsent, string> = {
+  group: 'Group photos',
+  own_family: 'Own family only',
+  none: 'No photos',
+};

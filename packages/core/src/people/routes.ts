@@ -1,7 +1,32 @@
-import { object } from 'yup';
-import { emptySchema, idField, listField } from '../api/fields.ts';
-import { ADMIN_ROLES, STAFF_ROLES, type RouteTable } from '../api/route.ts';
-import { childDetailsSchema, childSchema } from './child.ts';
+import { boolean, object, string } from 'yup';
+import {
+  booleanField,
+  cursorField,
+  emptySchema,
+  enumField,
+  idField,
+  idListField,
+  listField,
+  pageField,
+} from '../api/fields.ts';
+import { ADMIN_ROLES, PARENT_ROLES, STAFF_ROLES, type RouteTable } from '../api/route.ts';
+import { childDetailsSchema, childSchema, PHOTO_CONSENTS } from './child.ts';
+import {
+  contactDetailsSchema,
+  guardianInviteSchema,
+  guardianSchema,
+  personSchema,
+  staffInviteSchema,
+} from './person.ts';
+
+const childIdSchema = object({ childId: idField() });
+const userIdSchema = object({ userId: idField() });
+const peopleFilterSchema = object({
+  search: string().max(100).optional(),
+  roomId: idField().optional(),
+  archived: boolean().optional(),
+  cursor: cursorField(),
+});
 
 export const peopleRoutes = {
   listRoomChildren: {
@@ -12,12 +37,130 @@ export const peopleRoutes = {
     input: object({ roomId: idField() }),
     output: object({ children: listField(childSchema) }),
   },
+  listChildren: {
+    summary: 'Search the children that the caller may see, by first name',
+    method: 'GET',
+    path: '/children',
+    roles: STAFF_ROLES,
+    input: peopleFilterSchema,
+    output: pageField(childSchema),
+  },
+  getChild: {
+    summary: 'Get a child with their guardians',
+    method: 'GET',
+    path: '/children/:childId',
+    roles: STAFF_ROLES,
+    input: childIdSchema,
+    output: object({ child: childSchema, guardians: listField(guardianSchema) }),
+  },
   saveChild: {
     summary: 'Create or update a child',
     method: 'PUT',
     path: '/children/:childId',
     roles: ADMIN_ROLES,
-    input: childDetailsSchema.shape({ childId: idField() }),
+    input: childDetailsSchema.concat(childIdSchema),
+    output: emptySchema,
+  },
+  setChildArchived: {
+    summary: 'Archive or restore a child',
+    method: 'PUT',
+    path: '/children/:childId/archived',
+    roles: ADMIN_ROLES,
+    ignoresSubscription: true,
+    input: childIdSchema.shape({ archived: booleanField() }),
+    output: emptySchema,
+  },
+  setPhotoConsent: {
+    summary: 'Record the calling guardian’s photo consent for their child',
+    method: 'PUT',
+    path: '/children/:childId/photo-consent',
+    roles: PARENT_ROLES,
+    ignoresSubscription: true,
+    input: childIdSchema.shape({ photoConsent: enumField(PHOTO_CONSENTS) }),
+    output: emptySchema,
+  },
+  inviteGuardian: {
+    summary: 'Link a guardian to a child, and e-mail an invite if they have not joined',
+    method: 'POST',
+    path: '/children/:childId/guardians',
+    roles: ADMIN_ROLES,
+    input: guardianInviteSchema.concat(childIdSchema),
+    output: userIdSchema,
+  },
+  setGuardianRestricted: {
+    summary: 'Restrict a guardian, or lift the restriction',
+    method: 'PUT',
+    path: '/children/:childId/guardians/:userId',
+    roles: ADMIN_ROLES,
+    ignoresSubscription: true,
+    input: childIdSchema.concat(userIdSchema).shape({ restricted: booleanField() }),
+    output: emptySchema,
+  },
+  removeGuardian: {
+    summary: 'Unlink a guardian from a child',
+    method: 'DELETE',
+    path: '/children/:childId/guardians/:userId',
+    roles: ADMIN_ROLES,
+    ignoresSubscription: true,
+    input: childIdSchema.concat(userIdSchema),
+    output: emptySchema,
+  },
+  listPeople: {
+    summary: 'Search the staff or the parents that the caller may see, by name',
+    method: 'GET',
+    path: '/people',
+    roles: STAFF_ROLES,
+    input: peopleFilterSchema.shape({ group: enumField(['staff', 'parents']) }),
+    output: pageField(personSchema),
+  },
+  getPerson: {
+    summary: 'Get a staff member or a parent',
+    method: 'GET',
+    path: '/people/:userId',
+    roles: STAFF_ROLES,
+    input: userIdSchema,
+    output: personSchema,
+  },
+  inviteStaff: {
+    summary: 'Add an educator or an admin, and e-mail an invite',
+    method: 'POST',
+    path: '/staff',
+    roles: ADMIN_ROLES,
+    input: staffInviteSchema,
+    output: userIdSchema,
+  },
+  updatePerson: {
+    summary: 'Change a person’s name and phone number',
+    method: 'PUT',
+    path: '/people/:userId',
+    roles: ADMIN_ROLES,
+    input: contactDetailsSchema.concat(userIdSchema),
+    output: emptySchema,
+  },
+  setEducatorRooms: {
+    summary: 'Replace an educator’s rooms',
+    method: 'PUT',
+    path: '/people/:userId/rooms',
+    roles: ADMIN_ROLES,
+    ignoresSubscription: true,
+    input: userIdSchema.shape({ roomIds: idListField(200) }),
+    output: emptySchema,
+  },
+  setPersonArchived: {
+    summary: 'Archive or restore a person. Archiving ends their sessions and revokes their invite',
+    method: 'PUT',
+    path: '/people/:userId/archived',
+    roles: ADMIN_ROLES,
+    ignoresSubscription: true,
+    input: userIdSchema.shape({ archived: booleanField() }),
+    output: emptySchema,
+  },
+  resendInvite: {
+    summary: 'E-mail a new invite code, which replaces the earlier one',
+    method: 'POST',
+    path: '/people/:userId/invite',
+    roles: ADMIN_ROLES,
+    input: userIdSchema,
     output: emptySchema,
   },
 } as const satisfies RouteTable;

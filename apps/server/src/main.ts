@@ -1,0 +1,39 @@
+import path from 'node:path';
+import { systemClock } from 'pg-boss';
+import { ValidationError } from 'yup';
+import { createServer } from './createServer.ts';
+import { createDatabase } from './database/database.ts';
+import { createSmtpMailer } from './providers/mailer.ts';
+import { createDiskMediaStorage } from './providers/mediaStorage.ts';
+import { readConfiguration, type Configuration } from './readConfiguration.ts';
+
+function readConfigurationOrExit(): Configuration {
+  try {
+    return readConfiguration(process.env);
+  } catch (error) {
+    console.error(ValidationError.isError(error) ? error.errors.join('\n') : error);
+    process.exit(1);
+  }
+}
+
+const configuration = readConfigurationOrExit();
+const database = createDatabase(configuration.DATABASE_URL);
+const { app } = await createServer({
+  database,
+  databaseUrl: configuration.DATABASE_URL,
+  clock: systemClock,
+  mailer: createSmtpMailer(configuration.SMTP_URL, configuration.MAIL_FROM),
+  mediaStorage: createDiskMediaStorage(configuration.MEDIA_DIRECTORY),
+  webAppDirectory: path.join(import.meta.dirname, '../../client/dist'),
+  settings: {
+    signingSecret: configuration.SIGNING_SECRET,
+    webAppUrl: `${configuration.PUBLIC_URL}/app`,
+    allowedOrigins: [],
+    allowsSignUp: configuration.ALLOW_SIGN_UP,
+  },
+});
+
+for (const signal of ['SIGINT', 'SIGTERM']) {
+  process.once(signal, () => void app.close().then(() => database.destroy()));
+}
+console.log(`Listening on ${await app.listen({ host: configuration.HOST, port: configuration.PORT })}`);

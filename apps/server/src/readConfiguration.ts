@@ -1,0 +1,24 @@
+import { boolean, number, object, string, type InferType } from 'yup';
+
+const environmentSchema = object({
+  DATABASE_URL: string().required(),
+  PUBLIC_URL: string()
+    .required()
+    .matches(/^https?:\/\/[^/]+$/, 'PUBLIC_URL must be an origin, such as https://app.example.com'),
+  SIGNING_SECRET: string().required().min(32),
+  MEDIA_DIRECTORY: string().required(),
+  SMTP_URL: string()
+    .required()
+    .matches(/^smtps?:\/\//, 'SMTP_URL must start with smtp:// or smtps://'),
+  MAIL_FROM: string().required(),
+  HOST: string().default('127.0.0.1'),
+  PORT: number().integer().min(1).max(65535).default(3000),
+  ALLOW_SIGN_UP: boolean().default(true),
+});
+
+export type Configuration = InferType<typeof environmentSchema>;
+
+/** Throws a ValidationError whose `errors` name every missing or invalid variable. */
+export function readConfiguration(environment: NodeJS.ProcessEnv): Configuration {
+  return environmentSchema.validateSync({ ...environment }, { abortEarly: false, stripUnknown: true });
+}

@@ -1,0 +1,15 @@
+import type { ServerOptions } from '@childcare/server/createServer.ts';
+import { createDemoContext } from './demoContext.ts';
+import { seedDocuments } from './seedDocuments.ts';
+import { seedPeople } from './seedPeople.ts';
+
+/** Creates a centre and a family day care with six weeks of history, dated relative to today. */
+export async function seedDemo(options: ServerOptions): Promise<void> {
+  const demo = await createDemoContext(options);
+  try {
+    await seedPeople(demo);
+    await seedDocuments(demo);
+  } finally {
+    await demo.close();
+  }
+}
