@@ -18,6 +18,13 @@ jest.mock('expo-video', () => ({
     jest.requireActual('react').createElement('VideoView', { testID: 'video', source: player.source }),
 }));
 
+// On Android, the date picker requires its native dialogs at import.
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+
 jest.mock('react-native-webview', () => jest.requireActual('./TestWebView.tsx'));
 
 // Jest has no layout engine, so FlashList is given a phone's size and one row height.
