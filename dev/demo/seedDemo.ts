@@ -1,6 +1,7 @@
 import type { ServerOptions } from '@childcare/server/createServer.ts';
 import { createDemoContext } from './demoContext.ts';
 import { seedDocuments } from './seedDocuments.ts';
+import { seedEngagement } from './seedEngagement.ts';
 import { seedPeople } from './seedPeople.ts';
 
 /** Creates a centre and a family day care with six weeks of history, dated relative to today. */
@@ -9,6 +10,7 @@ export async function seedDemo(options: ServerOptions): Promise<void> {
   try {
     await seedPeople(demo);
     await seedDocuments(demo);
+    await seedEngagement(demo);
   } finally {
     await demo.close();
   }

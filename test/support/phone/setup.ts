@@ -42,7 +42,10 @@ let warnings = [];
 function recordWarning(...values) {
   const message = format(...values);
   // The app reacts to a real server, so its updates cannot all happen inside act().
-  if (!message.includes('act(')) {
+  const isActWarning = message.includes('act(');
+  // On Android, tentap starts a 200 ms timer that it does not clear when the editor unmounts.
+  const isUnmountedEditorWarning = message === "Editor isn't ready yet";
+  if (!isActWarning && !isUnmountedEditorWarning) {
     warnings.push(message);
   }
 }

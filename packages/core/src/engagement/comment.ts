@@ -29,7 +29,8 @@ export function orderByThread<Item extends Pick<Comment, 'id' | 'parentCommentId
   const threads = new Map<string, Item[]>();
   for (const comment of comments) {
     const threadId = comment.parentCommentId ?? comment.id;
-    threads.set(threadId, [...(threads.get(threadId) ?? []), comment]);
+    const thread = threads.get(threadId) ?? [];
+    threads.set(threadId, comment.parentCommentId === null ? [comment, ...thread] : [...thread, comment]);
   }
   return [...threads.values()].flat();
 }

@@ -38,7 +38,7 @@ export function CommentComposer({ document, replyTarget, onCancelReply, onSent }
   const drafts = scope.getCollection(commentDraftCollection);
   const enqueueComment = useEnqueue(addCommentWrite);
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
-  const [text, setText] = useState(() => drafts.store.getState()[document.id] ?? '');
+  const [text, setText] = useState(() => drafts.store.getState()[document.id]?.text ?? '');
   const [errorMessage, setErrorMessage] = useState<string>();
   const [isSending, setIsSending] = useState(false);
 
@@ -48,10 +48,13 @@ export function CommentComposer({ document, replyTarget, onCancelReply, onSent }
     }
   }, [replyTarget]);
 
+  useEffect(() => {
+    void (text === '' ? drafts.remove(document.id) : drafts.put(document.id, { text, replyTarget }));
+  }, [drafts, document.id, text, replyTarget]);
+
   function changeText(nextText: string): void {
     setText(nextText);
     setErrorMessage(undefined);
-    void (nextText === '' ? drafts.remove(document.id) : drafts.put(document.id, nextText));
   }
 
   async function sendComment(): Promise<void> {

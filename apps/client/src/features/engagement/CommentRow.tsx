@@ -64,7 +64,7 @@ export function CommentRow({ comment, today, onReply, onDelete }: Props): ReactE
     <Row gap={10} role="listitem" style={[styles.row, comment.parentCommentId !== null && styles.reply]}>
       <Avatar name={isOwn ? profile.name : author.name} size={32} />
       <Column fills>
-        <Row wraps gap={0} style={styles.byline}>
+        <Row wraps gap={6}>
           <Text variant="strong">{isOwn ? 'You' : author.name}</Text>
           <Text variant="caption" color="textSecondary">
             {details.filter(Boolean).join(' · ')}
@@ -116,7 +116,6 @@ export function CommentRow({ comment, today, onReply, onDelete }: Props): ReactE
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-start' },
   reply: { marginLeft: 42 },
-  byline: { columnGap: 6 },
   removedText: { fontFamily: FONTS.italic },
   actions: { marginTop: -8, marginBottom: -12 },
   action: { minHeight: MIN_TARGET_SIZE, minWidth: MIN_TARGET_SIZE, justifyContent: 'center' },

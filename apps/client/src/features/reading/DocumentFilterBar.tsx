@@ -5,8 +5,9 @@ import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import { useState, type ReactElement } from 'react';
 import { useRouteQuery } from '../../api/useRouteQuery';
 import { useProfile } from '../../app/contexts';
-import { Chip, ChipScroller } from '../../ui/Chip';
+import { Chip, ChipGroup, ChipScroller } from '../../ui/Chip';
 import type { Option } from '../../ui/Choice';
+import { useLayout } from '../../ui/layout';
 import { OptionSheet } from '../../ui/Select';
 import { useRoomChildren } from '../rooms/useRoomChildren';
 import { useRoomOptions } from '../rooms/useRoomOptions';
@@ -74,6 +75,8 @@ function ChildFilter({ filters, onChange }: Props): ReactElement {
 }
 
 export function DocumentFilterBar({ filters, onChange }: Props): ReactElement {
+  // A mouse cannot scroll the row sideways.
+  const ChipContainer = useLayout() === 'phone' ? ChipScroller : ChipGroup;
   const roomOptions = useRoomOptions();
   const authors = useRouteQuery('listDocumentAuthors', {}).data?.authors ?? [];
   const authorOptions = authors.map(({ id, name }) => ({ value: id, label: name }));
@@ -138,9 +141,9 @@ export function DocumentFilterBar({ filters, onChange }: Props): ReactElement {
   // Active filters come first, so that none is hidden past the edge of a phone.
   const activeChips = chips.filter((chip) => chip.isActive);
   return (
-    <ChipScroller key={activeChips.length}>
+    <ChipContainer key={activeChips.length}>
       <SortChip filters={filters} onChange={onChange} />
       {[...activeChips, ...chips.filter((chip) => !chip.isActive)].map((chip) => chip.element)}
-    </ChipScroller>
+    </ChipContainer>
   );
 }

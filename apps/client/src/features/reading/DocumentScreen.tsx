@@ -1,4 +1,3 @@
-import type { Comment } from '@childcare/core/engagement/comment.ts';
 import type { DocumentView } from '@childcare/core/reading/documentView.ts';
 import { useRef, useState, type ComponentRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -13,6 +12,7 @@ import { RADIUS } from '../../ui/tokens';
 import { useRefreshControl } from '../../ui/useRefreshControl';
 import { DocumentActions } from '../documents/DocumentActions';
 import { CommentComposer } from '../engagement/CommentComposer';
+import { commentDraftCollection } from '../engagement/commentDraftCollection';
 import { EngagementSection } from '../engagement/EngagementSection';
 import { ENGAGEMENT_ROUTES } from '../engagement/engagementWrites';
 import { DownloadMediaButton } from '../media/DownloadMediaButton';
@@ -44,14 +44,16 @@ function DocumentHeaderActions({ document }: { document: DocumentView }): ReactE
 }
 
 export function DocumentScreen({ docId }: { docId: string }): ReactElement {
-  const { invalidateRoutes } = useUserScope();
+  const { invalidateRoutes, getCollection } = useUserScope();
   const canWrite = useProfile().organisation.subscriptionAccess === 'full';
   const query = useRouteQuery('getDocument', { docId });
   const { padding } = useContentColumn('reading');
   const isPhone = useLayout() === 'phone';
   const refreshControl = useRefreshControl(() => invalidateRoutes(ENGAGEMENT_ROUTES));
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
-  const [replyTarget, setReplyTarget] = useState<Comment | null>(null);
+  const [replyTarget, setReplyTarget] = useState(
+    () => getCollection(commentDraftCollection).store.getState()[docId]?.replyTarget ?? null,
+  );
   const document = query.data;
   const acceptsComments = canWrite && document?.status === 'published';
 

@@ -67,7 +67,7 @@ export function DocumentationScreen(params: Omit<DocumentFilters, 'search'>): Re
       action={canWrite && <Button label="New document" icon={Plus} onPress={openEditor} />}
     />
   );
-  const offersNewDocumentBelow = !isFiltered && query.data !== undefined && rows.length === 0;
+  const hasNoDocuments = !isFiltered && query.data !== undefined && rows.length === 0;
 
   return (
     <Screen
@@ -75,15 +75,15 @@ export function DocumentationScreen(params: Omit<DocumentFilters, 'search'>): Re
       isScrollable={false}
       actions={
         canWrite &&
-        !offersNewDocumentBelow && (
-          <IconButton icon={Plus} label="New document" variant="primary" onPress={openEditor} />
-        )
+        !hasNoDocuments && <IconButton icon={Plus} label="New document" variant="primary" onPress={openEditor} />
       }
     >
-      <Column gap={8} style={[contentStyle, { paddingBottom: 8 }]}>
-        <SearchField label="Search stories and observations" value={searchText} onChange={setSearchText} />
-        <DocumentFilterBar filters={filters} onChange={changeFilters} />
-      </Column>
+      {!hasNoDocuments && (
+        <Column gap={8} style={[contentStyle, { paddingBottom: 8 }]}>
+          <SearchField label="Search stories and observations" value={searchText} onChange={setSearchText} />
+          <DocumentFilterBar filters={filters} onChange={changeFilters} />
+        </Column>
+      )}
       <PagedList
         query={query}
         data={rows}
