@@ -127,3 +127,41 @@ test('turns self-publish off in Settings', async () => {
     expect((await server.createApiClient(educator).getProfile({})).organisation.allowSelfPublish).toBe(false),
   );
 });
+
+async function publishWithNewPhoto() {
+  await press('Add media');
+  await press('Choose photos and videos');
+  await screen.findByRole('button', { name: /^Photo 1/ });
+  await press('Publish');
+  await press('Publish to 1 family');
+}
+
+test('publishes only after the upload has finished', async () => {
+  const { document, phone } = await openDraft();
+  const uploadGate = Promise.withResolvers();
+  phone.network.intercept = (request, forward) => (request.path.startsWith('/media/') ? uploadGate.promise.then(forward) : forward());
+  phone.picker.results.push([phone.picker.createFile()]);
+  await publishWithNewPhoto();
+  await waitForToast(phone, 'Will publish once uploads finish');
+  await waitForStoredDocument(document, { status: 'draft', version: 2 });
+
+  uploadGate.resolve();
+
+  await waitForStoredDocument(document, { status: 'published' });
+});
+
+test('cancels a queued Publish when an upload fails, and tells the author', async () => {
+  const { document, phone, path } = await openDraft();
+  phone.network.setAirplaneMode(true);
+  phone.picker.results.push([phone.picker.createFile()]);
+  await publishWithNewPhoto();
+  await waitForToast(phone, 'Will publish when you’re online');
+  phone.files.documents.forEach((_bytes, filePath) => phone.files.documents.set(filePath, Buffer.from('not a photo')));
+
+  phone.network.setAirplaneMode(false);
+
+  await waitForToast(phone, 'Not published: an upload failed');
+  await launchApp({ phone, path });
+  expect(await screen.findByText(/Not published, because an upload/)).toBeOnTheScreen();
+  expect(await getStoredDocument(document)).toMatchObject({ status: 'draft' });
+});
