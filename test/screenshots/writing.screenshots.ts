@@ -5,10 +5,10 @@ import { installBuiltInTemplates } from '@childcare/server/features/templates/in
 import { defineScreenshots } from '@childcare/test-support/browser/defineScreenshots.ts';
 import { buildMediaDetails, createDraft, createSubmittedDocument, editDocument } from '@childcare/test-support/factories/documents.ts';
 import { createChild, createRoom, createTwoFamilies } from '@childcare/test-support/factories/people.ts';
-import { globSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-const PHOTO_PATHS = globSync(path.join(import.meta.dirname, '../../dev/demo/photos/*.jpg')).toSorted();
+const PHOTO_PATHS = ['honey-bee', 'dandelions', 'paint-brushes'].map((name) => path.join(import.meta.dirname, `../../dev/demo/photos/${name}.jpg`));
 const STORY_TEXT = 'Mia spotted a bee in the asters and called Noah over. Together they followed it along the fence, counting each flower.';
 
 async function createCentre(server) {
