@@ -145,6 +145,20 @@ test('deletes a draft', async () => {
   await waitFor(async () => expect(await getStoredDocument(document)).toBeUndefined());
 });
 
+test('recovers offline text whose draft was deleted on another device', async () => {
+  const { document, admin, phone } = await openDraft();
+  phone.network.setAirplaneMode(true);
+  await fill('Text', 'Still needed');
+  await screen.findByText('Pending sync');
+  await server.createApiClient(admin).deleteDraft({ docId: document.id });
+  phone.network.setAirplaneMode(false);
+
+  await press(/deleted on another device/);
+
+  await waitForStoredDocument(document, { text: 'Still needed', status: 'draft' });
+  expect(await screen.findByText('Saved')).toBeOnTheScreen();
+});
+
 describe('a draft edited on an offline tablet and on a computer', () => {
   async function openConflict() {
     const { document, educator, phone } = await openDraft();

@@ -69,7 +69,11 @@ export const saveDocumentWrite: WriteDefinition<'saveDocument'> = {
       getCachedDocument(scope, input.docId) ?? createLocalDocument(input.docId, scope.userId, edit.content);
     return storeAcknowledgement(scope, input.docId, state, { ...document, content: edit.content });
   },
-  onFailed: (_entry, scope) => reportRefusal('A document couldn’t be saved', scope),
+  onFailed: ({ errorCode }, scope) =>
+    reportRefusal(
+      errorCode === 'document_version_conflict' ? 'A document has two versions' : 'A document couldn’t be saved',
+      scope,
+    ),
 };
 
 export const submitDocumentWrite: WriteDefinition<'submitDocument'> = {

@@ -1,9 +1,15 @@
 import type { DocumentContent } from '@childcare/core/documents/documentContent.ts';
 import type { UserScope } from '../../app/userScope';
 import { isUnsent } from '../../sync/outboxEntry';
+import { getLocalFileKey, localFileCollection } from '../media/localFiles';
 import { discardUploads, getMediaEntityKey, queueUploads } from '../media/mediaUploads';
 import { getCachedDocument } from './documentCache';
-import { cancelledPublishCollection, heldEditCollection, type DocumentEdit } from './documentCollections';
+import {
+  acknowledgedVersionCollection,
+  cancelledPublishCollection,
+  heldEditCollection,
+  type DocumentEdit,
+} from './documentCollections';
 import { listDocumentEntries } from './documentEntries';
 import { deleteDraftWrite, publishDocumentWrite, saveDocumentWrite, submitDocumentWrite } from './documentWrites';
 import { createWorkingDocument, type WorkingDocument } from './workingDocument';
@@ -81,6 +87,14 @@ export function queueSave(scope: UserScope, docId: string, { content, expectedVe
     await scope.getCollection(heldEditCollection).remove(docId);
     await queueUploads(scope, docId, content.media);
   });
+}
+
+/** Saves a draft that was deleted on another device as new. Its uploaded files went with it, so only local ones remain. */
+export async function recreateDraft(scope: UserScope, { id, content }: WorkingDocument): Promise<void> {
+  const localFiles = scope.getCollection(localFileCollection).store.getState();
+  const media = content.media.filter((item) => getLocalFileKey('uploadMedia', item.id) in localFiles);
+  await scope.getCollection(acknowledgedVersionCollection).remove(id);
+  await queueSave(scope, id, { content: { ...content, media }, expectedVersion: 0 });
 }
 
 /** Submit and Publish act on what the author sees, so a held edit or a refused save is queued first. */

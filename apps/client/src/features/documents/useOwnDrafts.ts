@@ -21,7 +21,9 @@ export function useOwnDrafts(): OwnDrafts {
   const newDocIds = [
     ...entries
       .filter((entry) => isEntryOf(entry, 'saveDocument'))
-      .flatMap(({ input }) => (input.expectedVersion === 0 ? [input.docId] : [])),
+      .flatMap(({ input, errorCode }) =>
+        input.expectedVersion === 0 || errorCode === 'not_found' ? [input.docId] : [],
+      ),
     ...Object.keys(heldEdits).filter((docId) => heldEdits[docId]?.expectedVersion === 0),
   ];
   const drafts = [...new Set([...newDocIds, ...latestDrafts.map(({ id }) => id)])]

@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { Chip, ChipGroup } from '../../ui/Chip';
 import { Field } from '../../ui/Field';
+import { useLayout } from '../../ui/layout';
 import { ChildChip } from '../media/ChildChip';
 import { ChildrenSheet } from './ChildrenSheet';
 import type { ContentFieldProps } from './contentFieldProps';
@@ -15,6 +16,7 @@ export function ChildrenField({
   ...fieldProps
 }: ContentFieldProps & { knownChildren: TaggedChild[] }): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
+  const isWide = useLayout() === 'computer';
   const taggedChildren = knownChildren.filter((child) => fieldProps.content.childIds.includes(child.id));
   const shownChildren = taggedChildren.slice(0, MAX_CHIP_COUNT);
   const hiddenCount = fieldProps.content.childIds.length - shownChildren.length;
@@ -26,7 +28,7 @@ export function ChildrenField({
           <ChildChip key={child.id} child={child} onPress={openSheet} />
         ))}
         {hiddenCount > 0 && <Chip label={`${hiddenCount} more`} onPress={openSheet} />}
-        <Chip label="Children" aria-label="Tag children" icon={Plus} isAction onPress={openSheet} />
+        <Chip label={isWide ? 'Add' : 'Children'} aria-label="Tag children" icon={Plus} isAction onPress={openSheet} />
       </ChipGroup>
       {isOpen && <ChildrenSheet {...fieldProps} taggedChildren={taggedChildren} onClose={() => setIsOpen(false)} />}
     </Field>

@@ -39,6 +39,7 @@ export function ChildrenSheet({
     ...(query.data ?? []),
     ...initiallyTaggedChildren.filter((child) => !roomChildIds.includes(child.id)),
   ];
+  const unknownChildIds = childIds.filter((id) => !taggedChildren.some((child) => child.id === id));
   const matchingChildren = children.filter((child) =>
     matchesSearch(`${getFullName(child)} ${child.firstName}`, searchText),
   );
@@ -78,6 +79,15 @@ export function ChildrenSheet({
                 leading={<Avatar name={getFullName(child)} size={36} />}
                 isChecked={childIds.includes(child.id)}
                 onPress={() => onChange({ childIds: toggleId(childIds, child.id) })}
+              />
+            ))}
+            {unknownChildIds.map((childId) => (
+              <Choice
+                key={childId}
+                role="checkbox"
+                label="A child who has left your rooms"
+                isChecked
+                onPress={() => onChange({ childIds: toggleId(childIds, childId) })}
               />
             ))}
             {matchingChildren.length === 0 && (

@@ -1,5 +1,5 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Card, RowGroup } from '../../ui/Card';
 import { FieldError } from '../../ui/Field';
 import { useContentStyle, useLayout } from '../../ui/layout';
@@ -28,6 +28,9 @@ import { useCaretScroll } from './useCaretScroll';
 import { useEditor } from './useEditor';
 import { useEditorCommands } from './useEditorCommands';
 import { useKnownChildren } from './useKnownChildren';
+
+// Keeps the toolbar in view while a long body scrolls.
+const STICKY_STYLE = Platform.select({ web: { position: 'sticky', top: 0, zIndex: 1 } as unknown as ViewStyle });
 
 interface Props {
   storedDocument: WorkingDocument;
@@ -74,7 +77,7 @@ export function DocumentEditor({ storedDocument }: Props): ReactElement {
     </>
   );
 
-  // The main column keeps its place in the tree on every layout, so that rotating a tablet does not reload the body.
+  // The main column keeps its position in the tree on every layout, so that rotating a tablet does not reload the body.
   return (
     <Screen
       title="Edit document"
@@ -124,7 +127,13 @@ export function DocumentEditor({ storedDocument }: Props): ReactElement {
             onChange={(changeMedia) => session.change({ media: changeMedia(session.getDocument().content.media) })}
           />
           <FieldError message={errors.media} />
-          {isWide && <View style={[styles.toolbar, { borderColor: colors.border }]}>{toolbar}</View>}
+          {isWide && (
+            <View
+              style={[styles.toolbar, STICKY_STYLE, { borderColor: colors.border, backgroundColor: colors.surface }]}
+            >
+              {toolbar}
+            </View>
+          )}
           <View {...bodyViewProps}>
             <BodyField editor={editor} editorRef={bodyRef} onSelectionChange={setSelection} onCaretMove={revealCaret} />
           </View>
@@ -150,9 +159,9 @@ export function DocumentEditor({ storedDocument }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   page: { flexDirection: 'row', alignItems: 'flex-start', gap: 24, paddingTop: 4, paddingBottom: 24 },
-  mainColumn: { flex: 1, gap: 12 },
+  mainColumn: { flex: 1, gap: 12, overflow: 'visible' },
   paper: { minHeight: 640, paddingHorizontal: 44, paddingVertical: 24 },
-  plain: { borderWidth: 0, borderRadius: 0, overflow: 'visible' },
+  plain: { borderWidth: 0, borderRadius: 0 },
   sidePanel: { width: 320 },
   toolbar: { borderBottomWidth: 1, paddingBottom: 4 },
   footer: { marginTop: -8 },

@@ -4,17 +4,28 @@ import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactElement } from 'react';
 import { getErrorCodeMessage } from '../../api/errorMessages';
-import { useUserRecords } from '../../app/contexts';
+import { useUserRecords, useUserScope } from '../../app/contexts';
 import { useNavigator } from '../../navigation/useNavigator';
 import { Banner } from '../../ui/Banner';
 import { cancelledPublishCollection } from '../documents/documentCollections';
+import { recreateDraft } from '../documents/draftStore';
 import { STORAGE_ERROR_MESSAGE, type Editor } from './useEditor';
 import type { EditorCommands } from './useEditorCommands';
 
 export function EditorNotices({ editor, commands }: { editor: Editor; commands: EditorCommands }): ReactElement {
+  const scope = useUserScope();
   const navigator = useNavigator();
   const { id, status, returnNote, hasConflict, failedEntry } = editor.document;
   const isPublishCancelled = id in useUserRecords(cancelledPublishCollection) && status !== 'published';
+  const isDeletedElsewhere = failedEntry?.routeName === 'saveDocument' && failedEntry.errorCode === 'not_found';
+
+  async function saveAsNewDraft(): Promise<void> {
+    const document = await editor.commit();
+    if (document) {
+      await recreateDraft(scope, document);
+    }
+  }
+
   return (
     <>
       {editor.hasStorageError && <Banner icon={CircleAlert} tone="red" message={STORAGE_ERROR_MESSAGE} />}
@@ -26,7 +37,15 @@ export function EditorNotices({ editor, commands }: { editor: Editor; commands: 
           onPress={() => commands.openSheet('conflict')}
         />
       )}
-      {failedEntry?.errorCode && !hasConflict && (
+      {isDeletedElsewhere && (
+        <Banner
+          icon={CircleAlert}
+          tone="amber"
+          message="This draft was deleted on another device. Save your text as a new draft."
+          onPress={() => void saveAsNewDraft()}
+        />
+      )}
+      {failedEntry?.errorCode && !hasConflict && !isDeletedElsewhere && (
         <Banner
           icon={CircleAlert}
           tone="red"

@@ -35,7 +35,7 @@ export function ExemptPhraseSheet({ source, onExempt, onClose }: Props): ReactEl
   });
   return (
     <Sheet
-      title={`Is “${name}” not a child here?`}
+      title={`Keep “${name}” as written?`}
       onClose={onClose}
       footer={<Button label="Keep as written" onPress={form.submit} />}
     >

@@ -1,51 +1,67 @@
 import { DOCUMENT_TYPE_LABELS, DOCUMENT_TYPES } from '@childcare/core/documents/document.ts';
 import { applyTemplate } from '@childcare/core/templates/applyTemplate.ts';
 import type { Template } from '@childcare/core/templates/template.ts';
-import type { ReactElement } from 'react';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState, type ReactElement } from 'react';
 import { useRouteQuery } from '../../api/useRouteQuery';
-import { SelectChip } from '../../ui/Select';
+import { Chip } from '../../ui/Chip';
+import type { Option } from '../../ui/Choice';
+import { useLayout } from '../../ui/layout';
+import { OptionSheet } from '../../ui/Select';
 import type { Editor } from './useEditor';
 
-type TemplateChoice = Pick<Template, 'name' | 'docType' | 'bodySkeleton'> & { id: string | null };
-
-const BLANK_CHOICES = DOCUMENT_TYPES.map((docType): TemplateChoice => ({
-  id: null,
-  name: DOCUMENT_TYPE_LABELS[docType],
-  docType,
-  bodySkeleton: [],
+// An option's value is a template's id, or a document type for a blank page.
+const BLANK_OPTIONS = DOCUMENT_TYPES.map((type) => ({
+  value: type,
+  label: `Blank ${DOCUMENT_TYPE_LABELS[type].toLowerCase()}`,
 }));
 
-export function TemplateChip({ editor }: { editor: Editor }): ReactElement {
-  const { templateId, type } = editor.document.content;
-  const templates = useRouteQuery('listTemplates', {}).data?.templates ?? [];
-  const choices = [
-    ...templates.filter((template) => !template.archived || template.id === templateId),
-    ...BLANK_CHOICES,
-  ];
-  const currentChoice =
-    templates.find(({ id }) => id === templateId) ?? BLANK_CHOICES.find(({ docType }) => docType === type);
+function mapOption({ id, name, bodySkeleton }: Template): Option<string> {
+  return { value: id, label: name, description: bodySkeleton.map(({ heading }) => heading).join(' · ') };
+}
 
-  async function changeTemplate({ id, docType, bodySkeleton }: TemplateChoice): Promise<void> {
-    if (await editor.readBody()) {
-      const body = applyTemplate(
-        editor.session.getDocument().content.body,
-        currentChoice?.bodySkeleton ?? [],
-        bodySkeleton,
-      );
-      editor.session.change({ templateId: id, type: docType, body });
+export function TemplateChip({ editor: { document, session, readBody } }: { editor: Editor }): ReactElement {
+  const { templateId, type } = document.content;
+  const isWide = useLayout() !== 'phone';
+  const [isOpen, setIsOpen] = useState(false);
+  const templates = useRouteQuery('listTemplates', {}).data?.templates ?? [];
+  const currentTemplate = templates.find(({ id }) => id === templateId);
+  const label = currentTemplate?.name ?? DOCUMENT_TYPE_LABELS[type];
+
+  async function changeTemplate(value: string): Promise<void> {
+    if (!(await readBody())) {
+      return;
     }
+    const template = templates.find(({ id }) => id === value);
+    session.change({
+      templateId: template?.id ?? null,
+      type: template?.docType ?? DOCUMENT_TYPES.find((blankType) => blankType === value) ?? type,
+      body: applyTemplate(
+        session.getDocument().content.body,
+        currentTemplate?.bodySkeleton ?? [],
+        template?.bodySkeleton ?? [],
+      ),
+    });
   }
 
   return (
-    <SelectChip
-      label="Template"
-      options={choices.map((choice) => ({
-        value: choice.id ?? choice.docType,
-        label: choice.name,
-        description: choice.bodySkeleton.map(({ heading }) => heading).join(' · ') || 'Blank page',
-      }))}
-      value={currentChoice?.id ?? type}
-      onChange={(value) => choices.filter((choice) => (choice.id ?? choice.docType) === value).forEach(changeTemplate)}
-    />
+    <>
+      <Chip
+        label={label}
+        aria-label={`Template: ${label}`}
+        trailingIcon={ChevronDown}
+        onPress={() => setIsOpen(true)}
+        style={{ flexShrink: 1, maxWidth: isWide ? 320 : 160 }}
+      />
+      {isOpen && (
+        <OptionSheet
+          label="Template"
+          options={[...templates.filter((template) => !template.archived).map(mapOption), ...BLANK_OPTIONS]}
+          value={templateId ?? type}
+          onChange={(value) => void changeTemplate(value)}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
   );
 }

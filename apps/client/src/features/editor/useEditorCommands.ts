@@ -79,7 +79,7 @@ export function useEditorCommands({ session, commit, readBody }: Editor): Editor
     }
     await queuePublish(scope, document);
     feedback.playHaptic('success');
-    const sentMessage = uploads.length > 0 ? 'Will publish once uploads finish' : 'Published';
+    const sentMessage = uploads.length > 0 ? 'Will publish once uploads finish' : 'Publishing now';
     closeEditor(isOffline ? 'Will publish when you’re online' : sentMessage);
   }
 

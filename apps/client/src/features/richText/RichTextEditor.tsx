@@ -35,13 +35,12 @@ const BRIDGES = [
   HardBreakBridge,
 ];
 
-const REPORT_CARET_SCRIPT = `document.onselectionchange = () => {
+// Reports 0 without focus. The range has no rectangle in an empty paragraph, so the paragraph's is used.
+const REPORT_CARET_SCRIPT = `document.onselectionchange = window.onblur = window.onfocus = () => {
   const selection = getSelection();
-  if (selection.rangeCount > 0) {
-    // The range has no rectangle in an empty paragraph.
-    const bottom = selection.getRangeAt(0).getBoundingClientRect().bottom || selection.focusNode.getBoundingClientRect?.().bottom;
-    ReactNativeWebView.postMessage(JSON.stringify({ type: 'caret', payload: bottom ?? 0 }));
-  }
+  const hasCaret = document.hasFocus() && selection.rangeCount > 0;
+  const bottom = hasCaret && (selection.getRangeAt(0).getBoundingClientRect().bottom || selection.focusNode.getBoundingClientRect?.().bottom);
+  ReactNativeWebView.postMessage(JSON.stringify({ type: 'caret', payload: bottom || 0 }));
 }; true;`;
 
 function rejectAfterTimeout<Value>(promise: Promise<Value>): Promise<Value> {

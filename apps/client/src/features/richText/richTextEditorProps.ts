@@ -27,6 +27,6 @@ export interface RichTextEditorProps {
   css: string;
   onChange(): void;
   onSelectionChange(state: SelectionState): void;
-  /** Phones only, because a WebView cannot scroll its parent: the caret's distance from the editor's top edge. */
+  /** Phones only, because a WebView cannot scroll its parent: the caret's distance from the editor's top edge, or 0. */
   onCaretMove(caretBottom: number): void;
 }

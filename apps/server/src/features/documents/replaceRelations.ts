@@ -1,4 +1,5 @@
 import type { DocumentContent } from '@childcare/core/documents/documentContent.ts';
+import { isAnyOf } from '../../access/predicate.ts';
 import type { ActorContext } from '../../http/handler.ts';
 
 /** Makes the document's child, outcome and link rows match `content`. */
@@ -10,7 +11,13 @@ export async function replaceRelations(
   const key = { orgId: actor.orgId, docId };
   const publishedAt = database.selectFrom('document').select('publishedAt').where('id', '=', docId);
   const children = childIds.map((childId) => ({ ...key, childId, publishedAt }));
-  const outcomes = outcomeIds.map((outcomeId) => ({ ...key, outcomeId }));
+  // An outcome that an admin deleted while the author was offline is dropped, so that the draft still syncs.
+  const outcomeRows = await database
+    .selectFrom('outcome')
+    .select('id')
+    .where(isAnyOf('outcome.id', outcomeIds))
+    .execute();
+  const outcomes = outcomeRows.map(({ id }) => ({ ...key, outcomeId: id }));
   const links = [
     ...linkedUserIds.map((linkedUserId) => ({ ...key, linkedUserId })),
     ...linkedRoomIds.map((linkedRoomId) => ({ ...key, linkedRoomId })),

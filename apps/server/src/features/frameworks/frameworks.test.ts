@@ -43,6 +43,15 @@ test('archives an outcome that a document uses', async () => {
   expect((await api.listFrameworks({})).frameworks[0].outcomes).toMatchObject([{ id: outcome.id, archived: true }]);
 });
 
+test('saves a draft without an outcome that was deleted after its author chose it', async () => {
+  const { api, educator, outcome } = await createOutcomeFixture();
+  await api.removeOutcome({ outcomeId: outcome.id });
+
+  const draft = await createDraft(server, { author: educator, outcomes: [outcome] });
+
+  expect((await api.getEditableDocument({ docId: draft.id })).content.outcomeIds).toEqual([]);
+});
+
 test('refuses a second outcome with the same code', async () => {
   const { api, framework, outcome } = await createOutcomeFixture();
 
