@@ -5,7 +5,7 @@ import Images from 'lucide-react-native/icons/images';
 import Tag from 'lucide-react-native/icons/tag';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useDevice } from '../../app/contexts';
 import { Column, Row } from '../../ui/Stack';
 import { createStyles } from '../../ui/theme';
@@ -16,6 +16,8 @@ import { MediaImage } from '../media/MediaImage';
 import { formatChildNames, formatMediaPosition } from '../media/mediaLabels';
 import { OverlayIcon, OverlayLabel } from '../media/MediaOverlays';
 import { RemoveMediaSheet } from '../media/RemoveMediaSheet';
+import { ThumbnailStrip } from '../media/ThumbnailStrip';
+import { UncroppedImage } from '../media/UncroppedImage';
 import type { MediaAdder } from '../media/useAddMedia';
 
 const THUMBNAIL_SIZE = 62;
@@ -40,7 +42,7 @@ export function CaptureMedia({ media, selectedItem, candidates, adder, onSelect,
   return (
     <Column gap={10}>
       <View>
-        <MediaImage media={selectedItem} variant="preview" contentFit="contain" style={styles.preview} />
+        <UncroppedImage media={selectedItem} style={styles.preview} />
         {taggedNames !== '' && <OverlayLabel icon={Tag} label={taggedNames} style={styles.tagLabel} />}
         <Touchable
           aria-label={`Remove this ${selectedItem.kind}`}
@@ -51,13 +53,7 @@ export function CaptureMedia({ media, selectedItem, candidates, adder, onSelect,
         </Touchable>
       </View>
       <Row gap={RING_WIDTH * 2}>
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          style={styles.strip}
-          contentContainerStyle={styles.stripContent}
-        >
+        <ThumbnailStrip followsEnd={selectedItem === media.at(-1)} contentStyle={styles.stripContent}>
           {media.map((item, index) => (
             <Touchable
               key={item.id}
@@ -71,7 +67,7 @@ export function CaptureMedia({ media, selectedItem, candidates, adder, onSelect,
             </Touchable>
           ))}
           <PreparingTile count={adder.preparingCount} style={[styles.thumbnail, { margin: RING_WIDTH }]} />
-        </ScrollView>
+        </ThumbnailStrip>
         {hasCamera && (
           <ActionTile
             icon={Camera}
@@ -102,14 +98,7 @@ export function CaptureMedia({ media, selectedItem, candidates, adder, onSelect,
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  // The whole photo shows, because a crop could hide a child who has to be tagged.
-  preview: {
-    width: '100%',
-    aspectRatio: 1.5,
-    maxHeight: 380,
-    borderRadius: RADIUS.card,
-    backgroundColor: colors.muted,
-  },
+  preview: { width: '100%', aspectRatio: 1.5, maxHeight: 380 },
   tagLabel: { left: 10, right: 10, bottom: 10 },
   removeButton: {
     position: 'absolute',
@@ -120,7 +109,6 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  strip: { flexGrow: 0, flexShrink: 1, marginLeft: -GUTTER, marginRight: -RING_WIDTH },
   stripContent: { paddingLeft: GUTTER - RING_WIDTH },
   ring: {
     padding: RING_WIDTH / 2,

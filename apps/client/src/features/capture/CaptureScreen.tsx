@@ -36,9 +36,12 @@ export function CaptureScreen(): ReactElement {
   const [note, setNote] = useState(capture.note);
   const [selectedId, setSelectedId] = useState<string>();
   const selectedItem = media.find((item) => item.id === selectedId) ?? media[0];
-  const adder = useAddMedia(media.length, async (item) => {
+  const adder = useAddMedia(media.length, async (item, pickedIndex) => {
     await addCaptureItem(scope, item);
-    setSelectedId(item.id);
+    // Later photos of a batch arrive while the educator is tagging, and must not take over the selection.
+    if (pickedIndex === 0) {
+      setSelectedId(item.id);
+    }
   });
   useFileDrop(true, (files) => void adder.addFiles(files));
 

@@ -24,28 +24,24 @@ interface Props {
   media: DisplayedMedia;
   variant: 'thumbnail' | 'preview';
   contentFit?: 'cover' | 'contain';
+  blurRadius?: number;
   style?: StyleProp<ViewStyle>;
 }
 
-function LocalImage({ filePath, contentFit }: { filePath: string } & Pick<Props, 'contentFit'>): ReactElement {
+function LocalImage({
+  filePath,
+  ...imageProps
+}: { filePath: string } & Pick<Props, 'contentFit' | 'blurRadius'>): ReactElement {
   const { files } = useDevice();
   const [uri, setUri] = useState<string>();
   useEffect(() => {
     // The file is gone if its upload has just finished; the uploaded copy then replaces this component.
     files.getUri(filePath).then(setUri, () => setUri(undefined));
   }, [files, filePath]);
-  return (
-    <Image
-      source={uri}
-      contentFit={contentFit}
-      accessibilityLabel=""
-      draggable={false}
-      style={StyleSheet.absoluteFill}
-    />
-  );
+  return <Image source={uri} {...imageProps} accessibilityLabel="" draggable={false} style={StyleSheet.absoluteFill} />;
 }
 
-function UploadedImage({ media, variant, contentFit }: Props): ReactElement {
+function UploadedImage({ media, variant, contentFit, blurRadius }: Props): ReactElement {
   const { userId } = useUserScope();
   const { getUrl, renew, hasFailed } = useMediaLinks(media.id, media.links);
   return (
@@ -58,6 +54,7 @@ function UploadedImage({ media, variant, contentFit }: Props): ReactElement {
         placeholder={media.thumbhash ? { thumbhash: media.thumbhash } : undefined}
         contentFit={contentFit}
         placeholderContentFit={contentFit}
+        blurRadius={blurRadius}
         transition={150}
         accessibilityLabel=""
         testID={`image-${media.id}`}
@@ -69,7 +66,7 @@ function UploadedImage({ media, variant, contentFit }: Props): ReactElement {
 }
 
 /** A photo, a video's poster frame or a file's icon. The element around it carries the accessible name. */
-export function MediaImage({ media, variant, contentFit = 'cover', style }: Props): ReactElement {
+export function MediaImage({ media, variant, contentFit = 'cover', blurRadius, style }: Props): ReactElement {
   const { colors } = useTheme();
   const localFileKey = getLocalFileKey(media.kind === 'video' ? 'uploadMediaPoster' : 'uploadMedia', media.id);
   const filePath = useUserRecords(localFileCollection)[localFileKey];
@@ -79,9 +76,17 @@ export function MediaImage({ media, variant, contentFit = 'cover', style }: Prop
       return <FileText size={26} color={colors.textSecondary} />;
     }
     if (filePath !== undefined) {
-      return <LocalImage key={filePath} filePath={filePath} contentFit={contentFit} />;
+      return <LocalImage key={filePath} filePath={filePath} contentFit={contentFit} blurRadius={blurRadius} />;
     }
-    return <UploadedImage key={`${media.id}/${variant}`} media={media} variant={variant} contentFit={contentFit} />;
+    return (
+      <UploadedImage
+        key={`${media.id}/${variant}`}
+        media={media}
+        variant={variant}
+        contentFit={contentFit}
+        blurRadius={blurRadius}
+      />
+    );
   }
 
   return (

@@ -3,7 +3,7 @@ import type { MediaDetails, MediaView } from '@childcare/core/media/media.ts';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { FieldError } from '../../ui/Field';
 import { useLayout } from '../../ui/layout';
 import { Column, Row } from '../../ui/Stack';
@@ -17,11 +17,12 @@ import { ReorderTarget } from './editor/ReorderTarget';
 import { useFileDrop } from './editor/useFileDrop';
 import { moveItem, type MediaChange } from './mediaEdits';
 import { formatMediaPosition } from './mediaLabels';
+import { ThumbnailStrip } from './ThumbnailStrip';
 import { TILE_GAP, TileLayout } from './TileLayout';
 import { useAddMedia } from './useAddMedia';
 
 const LARGE_TILE_COUNT = 3;
-const STRIP_TILE_SIZE = 98;
+const STRIP_TILE_SIZE = 96;
 
 interface Props {
   media: MediaDetails[];
@@ -44,15 +45,22 @@ export function MediaSection({
   isReadOnly = false,
 }: Props): ReactElement {
   const isPhone = useLayout() === 'phone';
+  const windowWidth = useWindowDimensions().width;
   const [selectedId, setSelectedId] = useState<string>();
   const [isAdding, setIsAdding] = useState(false);
   const adder = useAddMedia(media.length, (item) => onChange((items) => [...items, item]));
   const { isDragging } = useFileDrop(!isReadOnly, (files) => void adder.addFiles(files));
   const roomChildren = useRoomChildren(roomId === null ? [] : [roomId]).data ?? [];
-  const candidates = [...new Map([...documentChildren, ...roomChildren].map((child) => [child.id, child])).values()];
+  const candidates = [...new Map([...roomChildren, ...documentChildren].map((child) => [child.id, child])).values()];
   const selectedItem = media.find((item) => item.id === selectedId);
   const findUploadedItem = (item: MediaDetails): MediaView | undefined =>
     uploadedMedia.find(({ id }) => id === item.id);
+
+  // Narrower tiles leave the edge of the fourth in view, which shows that the strip scrolls.
+  const stripTileStyle = [
+    styles.stripTile,
+    media.length > LARGE_TILE_COUNT && { width: Math.min(windowWidth * 0.21, STRIP_TILE_SIZE) },
+  ];
 
   const tiles = media.map((item, index) => (
     <ReorderTarget
@@ -67,7 +75,7 @@ export function MediaSection({
         candidates={candidates}
         variant={!isPhone && index < LARGE_TILE_COUNT ? 'preview' : 'thumbnail'}
         onPress={isReadOnly ? undefined : () => setSelectedId(item.id)}
-        style={isPhone ? styles.stripTile : styles.fill}
+        style={isPhone ? stripTileStyle : styles.fill}
       />
     </ReorderTarget>
   ));
@@ -78,18 +86,12 @@ export function MediaSection({
     <Column gap={8}>
       {hasStrip && (
         <Row>
-          <ScrollView
-            horizontal
-            showsHorizontalScrollIndicator={false}
-            keyboardShouldPersistTaps="handled"
-            style={styles.strip}
-            contentContainerStyle={styles.stripContent}
-          >
+          <ThumbnailStrip followsEnd={adder.preparingCount > 0} contentStyle={styles.stripContent}>
             {tiles.map((tile) => (
               <View key={tile.key}>{tile}</View>
             ))}
-            <PreparingTile count={adder.preparingCount} style={styles.stripTile} />
-          </ScrollView>
+            <PreparingTile count={adder.preparingCount} style={stripTileStyle} />
+          </ThumbnailStrip>
           {!isReadOnly && <ActionTile icon={Plus} {...addProps} style={styles.stripButton} />}
         </Row>
       )}
@@ -134,9 +136,7 @@ export function MediaSection({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  // The add button stays in view however long the strip is.
-  strip: { flexGrow: 0, flexShrink: 1, marginLeft: -GUTTER },
-  stripContent: { gap: 8, paddingLeft: GUTTER },
+  stripContent: { gap: 8 },
   stripTile: { width: STRIP_TILE_SIZE, height: STRIP_TILE_SIZE + 4, borderRadius: RADIUS.field },
   stripButton: { flexGrow: 1, minWidth: MIN_TARGET_SIZE, maxWidth: STRIP_TILE_SIZE, height: STRIP_TILE_SIZE + 4 },
   grid: { borderRadius: RADIUS.button, overflow: 'hidden' },

@@ -99,7 +99,7 @@ export function MediaTagFields({
         <Banner
           icon={CameraOff}
           tone="amber"
-          message={`No photo consent for ${formatChildNames(childrenWithoutConsent)}. No family will see this ${kind}.`}
+          message={`No photo consent for ${formatChildNames(childrenWithoutConsent)}. New ${kind}s that show them go to no family.`}
         />
       )}
     </Column>

@@ -65,5 +65,5 @@ export async function importPickedFile({ device, getCollection }: UserScope, fil
     await localFiles.put(getLocalFileKey('uploadMediaPoster', id), await device.files.importFile(posterUri));
   }
   const fileName = kind === 'file' ? shortenFileName(file.name) : null;
-  return { id, kind, caption: '', fileName, showsChildren: kind !== 'file', childIds: [], hasAutomaticTags: true };
+  return { id, kind, caption: '', fileName, showsChildren: true, childIds: [], hasAutomaticTags: true };
 }

@@ -27,7 +27,10 @@ function getRefusalMessage(error: unknown, file: PickedFile): string {
 }
 
 /** Picks, compresses and stores files, and passes each new item to `onAdd`. A refused file does not stop the others. */
-export function useAddMedia(mediaCount: number, onAdd: (item: MediaDetails) => Promise<void> | void): MediaAdder {
+export function useAddMedia(
+  mediaCount: number,
+  onAdd: (item: MediaDetails, pickedIndex: number) => Promise<void> | void,
+): MediaAdder {
   const scope = useUserScope();
   const { picker, feedback } = scope.device;
   const [preparingCount, setPreparingCount] = useState(0);
@@ -48,9 +51,9 @@ export function useAddMedia(mediaCount: number, onAdd: (item: MediaDetails) => P
     }
     setPreparingCount((count) => count + acceptedFiles.length);
     // One at a time, because several decoded photos can exhaust a phone's memory.
-    for (const file of acceptedFiles) {
+    for (const [index, file] of acceptedFiles.entries()) {
       await importPickedFile(scope, file)
-        .then(onAdd)
+        .then((item) => onAdd(item, index))
         .catch((error: unknown) => showError(getRefusalMessage(error, file)));
       setPreparingCount((count) => count - 1);
     }

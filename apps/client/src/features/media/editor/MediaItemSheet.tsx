@@ -17,13 +17,11 @@ import { Chip, ChipGroup } from '../../../ui/Chip';
 import { Sheet } from '../../../ui/Sheet';
 import { Row } from '../../../ui/Stack';
 import { TextField } from '../../../ui/TextField';
-import { useTheme } from '../../../ui/theme';
-import { RADIUS } from '../../../ui/tokens';
 import { moveItem, removeItem, tagAllItems, tagItem, updateItem, type MediaChange } from '../mediaEdits';
-import { MediaImage } from '../MediaImage';
 import { formatMediaPosition } from '../mediaLabels';
 import { MediaTagFields } from '../MediaTagFields';
 import { RemoveMediaSheet } from '../RemoveMediaSheet';
+import { UncroppedImage } from '../UncroppedImage';
 import { useUploadStatus } from '../useUploadStatus';
 
 interface Props {
@@ -57,7 +55,6 @@ function CaptionField({ item, onChange }: Pick<Props, 'item' | 'onChange'>): Rea
 }
 
 export function MediaItemSheet({ media, item, uploadedItem, candidates, onChange, onSelect }: Props): ReactElement {
-  const { colors } = useTheme();
   const status = useUploadStatus(item.id);
   const [isRemoving, setIsRemoving] = useState(false);
   const index = media.indexOf(item);
@@ -83,14 +80,7 @@ export function MediaItemSheet({ media, item, uploadedItem, candidates, onChange
         </Row>
       }
     >
-      {item.kind !== 'file' && (
-        <MediaImage
-          media={uploadedItem ?? item}
-          variant="preview"
-          contentFit="contain"
-          style={[styles.image, { backgroundColor: colors.muted }]}
-        />
-      )}
+      {item.kind !== 'file' && <UncroppedImage media={uploadedItem ?? item} style={styles.image} />}
       {status.state === 'failed' && (
         <Banner icon={CircleAlert} tone="red" message={`Didn’t upload. ${status.reason}`} onPress={status.retry} />
       )}
@@ -139,7 +129,7 @@ export function MediaItemSheet({ media, item, uploadedItem, candidates, onChange
 }
 
 const styles = StyleSheet.create({
-  image: { height: 200, marginBottom: -8, borderRadius: RADIUS.card },
-  caption: { minHeight: 52 },
+  image: { height: 200, marginBottom: -8 },
+  caption: { minHeight: 72 },
   footerButton: { flex: 1 },
 });

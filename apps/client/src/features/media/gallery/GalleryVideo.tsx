@@ -1,7 +1,7 @@
 import type { MediaView } from '@childcare/core/media/media.ts';
 import { useEventListener } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../ui/Text';
 import { useMediaLinks } from '../useMediaLinks';
@@ -9,7 +9,7 @@ import { useMediaLinks } from '../useMediaLinks';
 function VideoPlayer({ url, onError }: { url: string; onError(): void }): ReactElement {
   const player = useVideoPlayer(url);
   useEventListener(player, 'statusChange', ({ status }) => status === 'error' && onError());
-  useEventListener(player, 'sourceLoad', () => player.play());
+  useEffect(() => player.play(), [player]);
   // A surface view would not follow the gallery's transforms on Android.
   return (
     <VideoView
