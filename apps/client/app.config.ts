@@ -8,9 +8,15 @@ const config: ExpoConfig = {
   version: '1.0.0',
   scheme: 'childcare',
   userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
   ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true },
   android: {
     package: APPLICATION_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/sprout.png',
+      monochromeImage: './assets/sprout.png',
+      backgroundColor: '#12664F',
+    },
     // Children's records must not reach a personal cloud backup.
     allowBackup: false,
     // The system picker needs no access to the whole library.
@@ -21,6 +27,16 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 120,
+        backgroundColor: '#F7F6F2',
+        dark: { backgroundColor: '#101614' },
+      },
+    ],
     [
       'expo-image-picker',
       {
@@ -38,7 +54,7 @@ const config: ExpoConfig = {
       },
     ],
   ],
-  web: { output: 'single', lang: 'en-AU' },
+  web: { output: 'single', lang: 'en-AU', favicon: './assets/splash.png' },
   experiments: { baseUrl: '/app', reactCompiler: true },
 };
 

@@ -10,15 +10,19 @@ const ERROR_MESSAGES: Record<string, string> = {
   document_status_conflict: 'Someone else has already moved this document on.',
   document_version_conflict: 'This was also changed on another device. Open it to check.',
   forbidden: 'You no longer have access to this.',
+  invalid_credentials: 'That e-mail and password don’t match.',
   invalid_input: 'Some details need fixing.',
   invalid_text: 'The text has a character that can’t be saved. Retype any pasted part.',
+  last_admin: 'Your organisation needs at least one admin.',
   network: 'Check your connection and try again.',
   not_found: 'This is no longer here.',
   publish_check_failed: 'It needs a child, a title and some text.',
   request_too_large: 'This is too long to save. Shorten it and try again.',
   session_ended: 'Sign in again to continue.',
+  sign_up_disabled: 'New organisations can’t be created here.',
   subscription_inactive: "Your service's subscription is inactive",
   timeout: 'That took too long. Try again.',
+  too_many_attempts: 'Too many tries. Wait 15 minutes and try again.',
 };
 
 export function getErrorCodeMessage(errorCode: string): string {

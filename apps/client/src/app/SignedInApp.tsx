@@ -2,6 +2,7 @@ import type { Profile } from '@childcare/core/accounts/profile.ts';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, type ReactElement } from 'react';
 import { AppState } from 'react-native';
+import { OfflineDataLoader } from '../features/sync/OfflineDataLoader';
 import { SignedInNavigator } from '../navigation/SignedInNavigator';
 import { ProfileContext, UserScopeContext, useServices } from './contexts';
 import type { UserScope } from './userScope';
@@ -48,6 +49,7 @@ export function SignedInApp({ scope, profile }: { scope: UserScope; profile: Pro
     <UserScopeContext value={scope}>
       <ProfileContext value={profile}>
         <QueryClientProvider client={scope.queryClient}>
+          {profile.role !== 'parent' && <OfflineDataLoader />}
           <SignedInNavigator key={profile.role} />
         </QueryClientProvider>
       </ProfileContext>

@@ -4,4 +4,6 @@ export interface DeviceSettings {
   activeUserId: string | null;
   /** Server time minus device time. */
   clockOffsetMs: number;
+  /** The last invite accepted here. The code is used up, and is kept only to recognise its link. */
+  acceptedInviteCode?: string;
 }

@@ -1,15 +1,21 @@
+import { accountScreens } from './accounts/screens';
 import { captureScreens } from './capture/screens';
 import { documentScreens } from './documents/screens';
 import { homeScreens } from './home/screens';
+import { organisationScreens } from './organisation/screens';
+import { peopleScreens } from './people/screens';
 import { readingScreens } from './reading/screens';
 import { settingsScreens } from './settings/screens';
 import { syncScreens } from './sync/screens';
 
 /** Every screen of a signed-in user. */
 export const screens = {
+  ...accountScreens,
   ...captureScreens,
   ...documentScreens,
   ...homeScreens,
+  ...organisationScreens,
+  ...peopleScreens,
   ...readingScreens,
   ...settingsScreens,
   ...syncScreens,

@@ -13,9 +13,9 @@ import { View } from 'react-native';
 import { useProfile } from '../app/contexts';
 import { useInterruptedCapture } from '../features/capture/useInterruptedCapture';
 import { screens } from '../features/screens';
-import { SyncBanner } from '../features/sync/SyncBanner';
 import { ScreenChromeContext, useLayout } from '../ui/layout';
 import { createLinking } from './linking';
+import { ScreenBanners } from './ScreenBanners';
 import type { ScreenDefinition } from './screenDefinition';
 import type { ScreenName } from './screenParams';
 import { listSections, listTabNames } from './sections';
@@ -54,7 +54,7 @@ function RegisteredScreen(): ReactElement {
     isTopLevel: isTab || listSections(role, layout).some((section) => section.screenName === screenName),
     hasTabBar: isTab && layout === 'phone',
     hasSideNavigation: layout !== 'phone',
-    banner: hidesSyncBanner ? null : <SyncBanner />,
+    banner: <ScreenBanners isTab={isTab} hidesSyncBanner={hidesSyncBanner} />,
   };
   return (
     <ScreenChromeContext value={chrome}>

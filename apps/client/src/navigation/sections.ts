@@ -6,6 +6,7 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Library from 'lucide-react-native/icons/library';
 import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
+import Users from 'lucide-react-native/icons/users';
 import type { Layout } from '../ui/layout';
 import type { Tone } from '../ui/tokens';
 import type { ScreenName } from './screenParams';
@@ -38,6 +39,7 @@ const SECTIONS: NavigationSection[] = [
     roles: STAFF_ROLES,
     layouts: ALL_LAYOUTS,
   },
+  { screenName: 'People', label: 'People', icon: Users, tone: 'violet', roles: STAFF_ROLES, layouts: ['computer'] },
   {
     screenName: 'Settings',
     label: 'Settings',

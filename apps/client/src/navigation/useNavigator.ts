@@ -1,4 +1,12 @@
-import { CommonActions, StackActions, useNavigation } from '@react-navigation/native';
+import {
+  CommonActions,
+  NavigationContainerRefContext,
+  StackActions,
+  useNavigation,
+  type NavigationState,
+  type PartialState,
+} from '@react-navigation/native';
+import { useContext } from 'react';
 import { useProfile } from '../app/contexts';
 import type { ScreenName, ScreenTarget } from './screenParams';
 import { listTabNames } from './sections';
@@ -16,6 +24,7 @@ export interface Navigator {
 
 export function useNavigator(): Navigator {
   const navigation = useNavigation();
+  const container = useContext(NavigationContainerRefContext);
   const tabNames = listTabNames(useProfile().role);
 
   function open(screenName: ScreenName, params?: object): void {
@@ -30,8 +39,12 @@ export function useNavigator(): Navigator {
     open,
     replace: (screenName: ScreenName, params?: object) => navigation.dispatch(StackActions.replace(screenName, params)),
     openSection(screenName) {
-      navigation.dispatch(StackActions.popTo(TABS_ROUTE_NAME));
-      open(screenName);
+      if (tabNames.includes(screenName)) {
+        return open(screenName);
+      }
+      // One action, so that a screen with unsaved input can hold back the whole change.
+      const tabsRoutes = container?.getRootState()?.routes.slice(0, 1) ?? [];
+      container?.resetRoot({ routes: [...tabsRoutes, { name: screenName }] } as PartialState<NavigationState>);
     },
     goBack: () => navigation.goBack(),
   };

@@ -1,11 +1,14 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactElement } from 'react';
+import { createContext, useContext, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from './Text';
 import { useTheme } from './theme';
 import { FONTS, MIN_TARGET_SIZE, RADIUS, type Tone } from './tokens';
 import { Touchable } from './Touchable';
+
+/** The margin under each banner in a stack where any of them may be absent. */
+export const BannerSpacingContext = createContext(0);
 
 interface Props {
   icon: LucideIcon;
@@ -16,7 +19,7 @@ interface Props {
 
 export function Banner({ icon: Icon, tone, message, onPress }: Props): ReactElement {
   const { foreground, tint } = useTheme().tones[tone];
-  const style = [styles.banner, { backgroundColor: tint }];
+  const style = [styles.banner, { backgroundColor: tint, marginBottom: useContext(BannerSpacingContext) }];
   const content = (
     <>
       <Icon size={18} color={foreground} />

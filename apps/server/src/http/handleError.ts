@@ -15,9 +15,6 @@ function mapError(error: FastifyError): ApiError {
   if (error instanceof pg.DatabaseError && error.code === UNIQUE_VIOLATION) {
     return new ApiError(409, { code: 'duplicate', message: `the row already exists (${error.constraint})` });
   }
-  if (error.code === 'FST_ERR_HANDLER_TIMEOUT') {
-    return new ApiError(503, { code: 'timeout', message: 'the request exceeded its time limit' });
-  }
   if (error.statusCode !== undefined && error.statusCode < 500) {
     const code = error.statusCode === 413 ? 'request_too_large' : 'invalid_request';
     return new ApiError(error.statusCode, { code, message: error.message });

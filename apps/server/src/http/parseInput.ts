@@ -33,7 +33,8 @@ export function parseInput(route: Route, request: FastifyRequest): unknown {
     return route.input.validateSync(values, { abortEarly: false, stripUnknown: true });
   } catch (error) {
     if (!ValidationError.isError(error)) {
-      throw error;
+      // Transforms such as trim() throw a TypeError for a value of another type.
+      throw new InvalidInputError('invalid_input', 'a field has the wrong type');
     }
     const fieldErrors = Object.fromEntries(error.inner.toReversed().map(({ path, message }) => [path, message]));
     throw new InvalidInputError('invalid_input', `invalid fields: ${Object.keys(fieldErrors).join(', ')}`, fieldErrors);

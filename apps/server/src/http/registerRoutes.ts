@@ -1,3 +1,4 @@
+import { ApiError } from '@childcare/core/api/errors.ts';
 import { MUTATION_ID_HEADER, type Route } from '@childcare/core/api/route.ts';
 import { routeNames, routes, type Routes } from '@childcare/core/api/routes.ts';
 import type { FastifyInstance } from 'fastify';
@@ -11,6 +12,20 @@ import { runWrite } from './runWrite.ts';
 const JSON_TIMEOUT_MS = 10_000;
 
 type UntypedHandler = (context: Context, input: unknown, exchange: HttpExchange) => Promise<unknown>;
+
+/**
+ * Fastify's handlerTimeout stops counting once a request body has been read, so it misses slow writes.
+ * The write may still commit; the client's retry carries the same mutationId.
+ */
+function limitDuration(response: Promise<unknown>): Promise<unknown> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(
+      () => reject(new ApiError(503, { code: 'timeout', message: `the request exceeded ${JSON_TIMEOUT_MS} ms` })),
+      JSON_TIMEOUT_MS,
+    );
+    response.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+}
 
 async function handleRequest(
   route: Route,
@@ -51,9 +66,11 @@ export function registerRoutes(app: FastifyInstance, dependencies: Dependencies,
       scope.route({
         method: route.method,
         url: route.path,
-        ...(route.isUpload || route.output === 'file' ? {} : { handlerTimeout: JSON_TIMEOUT_MS }),
-        handler: (request, reply) =>
-          handleRequest(route, handlers[routeName] as UntypedHandler, createContext(dependencies), { request, reply }),
+        handler(request, reply) {
+          const handler = handlers[routeName] as UntypedHandler;
+          const response = handleRequest(route, handler, createContext(dependencies), { request, reply });
+          return route.isUpload || route.output === 'file' ? response : limitDuration(response);
+        },
       });
     });
   }

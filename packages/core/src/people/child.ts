@@ -47,3 +47,10 @@ export const PHOTO_CONSENT_LABELS: Record<PhotoConsent, string> = {
   own_family: 'Own family only',
   none: 'No photos',
 };
+
+export const WEEKDAY_LABELS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
+
+/** "Mon, Tue, Thu" */
+export function formatBookedWeekdays(bookedWeekdays: number[]): string {
+  return WEEKDAY_LABELS.filter((_label, index) => bookedWeekdays.includes(index + 1)).join(', ') || 'No regular days';
+}

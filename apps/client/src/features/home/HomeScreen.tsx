@@ -1,23 +1,41 @@
-import { formatDay, getGreeting } from '@childcare/core/dates/formatDate.ts';
 import { getCalendarDate } from '@childcare/core/dates/calendarDate.ts';
+import { formatDay, getGreeting } from '@childcare/core/dates/formatDate.ts';
 import type { ReactElement } from 'react';
-import { useProfile } from '../../app/contexts';
+import { useProfile, useUserScope } from '../../app/contexts';
 import { useNow } from '../../app/useNow';
+import { RowGroup } from '../../ui/Card';
+import { useLayout } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { ReviewQueueRow } from '../documents/ReviewQueueRow';
+import { useReviewQueue } from '../documents/useReviewQueue';
 import { RoomPicker } from '../rooms/RoomPicker';
-import { getTimeZone } from '../rooms/serviceDetails';
+import { getServiceName, getTimeZone } from '../rooms/serviceDetails';
 import { useRoomSelection } from '../rooms/useRoomSelection';
+import { AccountButton } from '../settings/AccountButton';
+import { DraftsRow } from './DraftsRow';
+import { QuickActions } from './QuickActions';
+import { SetUpChecklist } from './SetUpChecklist';
 
-export function HomeScreen(): ReactElement {
+function HomeHeader(): ReactElement {
   const profile = useProfile();
+  const layout = useLayout();
   const now = useNow();
   const timeZone = getTimeZone(profile, useRoomSelection().room?.id);
   return (
-    <Screen title="Home" hasOwnHeader>
+    <Column gap={8}>
       <Row>
-        <RoomPicker />
+        <Row fills>
+          {profile.rooms.length > 1 ? (
+            <RoomPicker />
+          ) : (
+            <Text variant="strong" numberOfLines={1}>
+              {getServiceName(profile)}
+            </Text>
+          )}
+        </Row>
+        {layout === 'phone' && <AccountButton layout={layout} />}
       </Row>
       <Column>
         <Text variant="caption" color="textSecondary">
@@ -27,6 +45,23 @@ export function HomeScreen(): ReactElement {
           {getGreeting(now, timeZone)}, {profile.name.split(' ')[0]}
         </Text>
       </Column>
+    </Column>
+  );
+}
+
+export function HomeScreen(): ReactElement {
+  const { role } = useProfile();
+  const { queryClient } = useUserScope();
+  const hasDocumentsToReview = useReviewQueue().documents.length > 0;
+  return (
+    <Screen title="Home" hasOwnHeader onRefresh={() => queryClient.invalidateQueries()}>
+      <HomeHeader />
+      {role === 'admin' && <SetUpChecklist />}
+      <QuickActions />
+      <RowGroup>
+        <DraftsRow />
+        {hasDocumentsToReview && <ReviewQueueRow />}
+      </RowGroup>
     </Screen>
   );
 }

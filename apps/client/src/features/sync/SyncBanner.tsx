@@ -3,7 +3,6 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ComponentProps, ReactElement } from 'react';
-import { View } from 'react-native';
 import { useIsOffline } from '../../app/contexts';
 import { useNavigator } from '../../navigation/useNavigator';
 import type { OutboxEntry } from '../../sync/outboxEntry';
@@ -41,9 +40,5 @@ export function SyncBanner(): ReactElement | null {
   if (!bannerProps) {
     return null;
   }
-  return (
-    <View style={{ paddingBottom: 8 }}>
-      <Banner {...bannerProps} onPress={entries.length > 0 ? () => navigator.open('WaitingToSend') : undefined} />
-    </View>
-  );
+  return <Banner {...bannerProps} onPress={entries.length > 0 ? () => navigator.open('WaitingToSend') : undefined} />;
 }

@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+import { PhotoConsentBanner } from '../features/people/PhotoConsentBanner';
+import { SubscriptionBanner } from '../features/subscription/SubscriptionBanner';
+import { SyncBanner } from '../features/sync/SyncBanner';
+import { BannerSpacingContext } from '../ui/Banner';
+
+/** The notices under every screen's header. */
+export function ScreenBanners({ isTab, hidesSyncBanner }: { isTab: boolean; hidesSyncBanner?: boolean }): ReactElement {
+  return (
+    <BannerSpacingContext value={8}>
+      <SubscriptionBanner />
+      {!hidesSyncBanner && <SyncBanner />}
+      {isTab && <PhotoConsentBanner />}
+    </BannerSpacingContext>
+  );
+}
