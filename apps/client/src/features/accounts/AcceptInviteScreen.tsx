@@ -38,7 +38,9 @@ function InviteCodeForm({
 
   // Accepting an invite starts a new navigator, which opens the same link again.
   const followLink = useEffectEvent(() =>
-    linkCode === settings.store.getState().acceptedInviteCode ? navigation.goBack() : form.submit(),
+    codeSchema.cast({ code: linkCode }).code === settings.store.getState().acceptedInviteCode
+      ? navigation.goBack()
+      : form.submit(),
   );
   useEffect(() => {
     if (linkCode) {
