@@ -1,5 +1,6 @@
 import { MAX_VIDEO_SECONDS } from '@childcare/core/media/mediaLimits.ts';
-import { File } from 'expo-file-system';
+import { randomUUID } from 'expo-crypto';
+import { Directory, File, Paths } from 'expo-file-system';
 import {
   getCameraPermissionsAsync,
   getPendingResultAsync,
@@ -18,6 +19,14 @@ function mapPickedFiles({ assets }: ImagePickerResult): PickedFile[] {
     uri,
     name: fileName ?? '',
   }));
+}
+
+/** Android's picker returns a content URI without the file's name. A copy into a directory takes the real name. */
+async function copyToCache(file: File): Promise<PickedFile[]> {
+  const directory = new Directory(Paths.cache, randomUUID());
+  directory.create();
+  await file.copy(directory);
+  return directory.list().map(({ uri, name }) => ({ kind: getMediaKind(name), uri, name }));
 }
 
 export function createMediaPicker(): MediaPicker {
@@ -43,7 +52,7 @@ export function createMediaPicker(): MediaPicker {
     },
     async openFilePicker() {
       const { result } = await File.pickFileAsync({ multipleFiles: true });
-      return (result ?? []).map(({ uri, name }) => ({ kind: getMediaKind(name), uri, name }));
+      return (await Promise.all((result ?? []).map(copyToCache))).flat();
     },
     async takeInterruptedResult() {
       const result = await getPendingResultAsync();
