@@ -9,6 +9,8 @@ const ROOT_DIRECTORY = path.join(import.meta.dirname, '..');
 const CLIENT_DIRECTORY = path.join(ROOT_DIRECTORY, 'apps/client');
 const MODULE_DIRECTORY = path.join(ROOT_DIRECTORY, 'node_modules');
 const PLATFORMS = ['ios', 'android'];
+// React Native is the host itself, and burnt uses React Native's own toast on Android.
+const UNLINKED_PACKAGES: Record<string, string[]> = { ios: ['react-native'], android: ['react-native', 'burnt'] };
 const BLOCKED_PERMISSIONS = ['READ_MEDIA_IMAGES', 'READ_MEDIA_VIDEO', 'SYSTEM_ALERT_WINDOW'];
 const REQUIRED_USAGE_KEYS = [
   'NSCameraUsageDescription',
@@ -69,7 +71,9 @@ function listNativeDependencies(platform: string): string[] {
   };
   const pattern = platform === 'ios' ? '{.,ios}/*.podspec' : 'android/build.gradle*';
   return Object.keys(dependencies).filter(
-    (name) => name !== 'react-native' && globSync(pattern, { cwd: path.join(MODULE_DIRECTORY, name) }).length > 0,
+    (name) =>
+      !UNLINKED_PACKAGES[platform]?.includes(name) &&
+      globSync(pattern, { cwd: path.join(MODULE_DIRECTORY, name) }).length > 0,
   );
 }
 

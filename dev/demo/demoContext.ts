@@ -16,6 +16,7 @@ import { randomUUID } from 'node:crypto';
 import { systemClock } from 'pg-boss';
 
 export const DEMO_TIME_ZONE = 'Australia/Sydney';
+const MAX_TIMER_DELAY_MS = 60_000;
 const DEVICE_NAME = 'Demo data';
 
 /** Writes demo data through the real routes, at a time that the caller sets. */
@@ -40,7 +41,12 @@ export async function createDemoContext(options: ServerOptions): Promise<DemoCon
   let currentTime = startedAt.getTime();
   const { app, dependencies } = await createServer({
     ...options,
-    clock: { ...systemClock, now: () => currentTime },
+    clock: {
+      ...systemClock,
+      now: () => currentTime,
+      // The job queue derives delays from `now`, and a jump back of several weeks would overflow a timer.
+      setTimeout: (callback, delayMs) => systemClock.setTimeout(callback, Math.min(delayMs, MAX_TIMER_DELAY_MS)),
+    },
     mailer: { send: async () => {} },
   });
   const { database } = dependencies;

@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { hash, randomUUID } from 'node:crypto';
 import { createInstanceCoordinator } from '../../../apps/client/src/device/createInstanceCoordinator.ts';
 import { createTestFiles } from './testFiles.ts';
 import { createTestCompressor, createTestPicker, createTestSharing } from './testMedia.ts';
@@ -43,6 +43,7 @@ export function createTestPhone() {
   const picker = createTestPicker(files);
   const storageEntries = new Map();
   const keychainEntries = new Map();
+  const killListeners = [];
   let appProcess = { isRunning: false };
 
   const phone = {
@@ -57,7 +58,10 @@ export function createTestPhone() {
     isKeychainLocked: false,
     clockSkewMs: 0,
 
+    onKill: (listener) => killListeners.push(listener),
+
     killApp() {
+      killListeners.splice(0).forEach((listener) => listener());
       appProcess.isRunning = false;
       network.closeConnections();
     },
@@ -70,6 +74,7 @@ export function createTestPhone() {
         apiUrl: server.url,
         name: 'Test phone',
         createId: randomUUID,
+        hashText: async (text) => hash('sha256', text),
         getTime: () => server.clock.now() + phone.clockSkewMs,
         instances: createInstanceCoordinator(),
         feedback: { showToast: (message) => phone.toasts.push(message), playHaptic() {} },

@@ -46,7 +46,7 @@ export function createSessions({ device, settings, publicApi, clearUserData }: S
     accessTokensByUserId.delete(userId);
     await collection.put(userId, { profile: null });
     if (settings.store.getState().activeUserId === userId) {
-      await settings.set({ activeUserId: null });
+      await settings.set({ activeUserId: null, isLocked: true });
     }
     await clearUserData(userId);
   }
@@ -111,7 +111,7 @@ export function createSessions({ device, settings, publicApi, clearUserData }: S
         await credentials.setRefreshToken(profile.userId, refreshToken);
         accessTokensByUserId.set(profile.userId, accessToken);
         await collection.put(profile.userId, { profile });
-        await settings.set({ activeUserId: profile.userId });
+        await settings.set({ activeUserId: profile.userId, isLocked: false, lastActiveAt: device.getTime() });
         return profile;
       }),
     async signOut(userId) {

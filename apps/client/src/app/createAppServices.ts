@@ -3,6 +3,7 @@ import { createConnection, type Connection } from '../api/connection';
 import { createServerClock, type ServerClock } from '../api/serverClock';
 import { createSessions, type Sessions } from '../api/sessions';
 import type { Device } from '../device/device';
+import { createDeviceLock, type DeviceLock } from '../features/sharedDevice/deviceLock';
 import { userCollections } from '../features/userCollections';
 import { writeDefinitions } from '../features/writeDefinitions';
 import { createStoredValue, type StoredValue } from '../storage/storedValue';
@@ -20,6 +21,7 @@ export interface AppServices {
   publicApi: ApiClient;
   sessions: Sessions;
   outbox: Outbox;
+  deviceLock: DeviceLock;
   getUserScope(userId: string): Promise<UserScope>;
   /** Reads the stored state. It can be called again after a failure. */
   load(): Promise<void>;
@@ -28,7 +30,13 @@ export interface AppServices {
 }
 
 export function createAppServices(device: Device): AppServices {
-  const initialSettings: DeviceSettings = { deviceId: device.createId(), activeUserId: null, clockOffsetMs: 0 };
+  const initialSettings: DeviceSettings = {
+    deviceId: device.createId(),
+    activeUserId: null,
+    isLocked: false,
+    lastActiveAt: 0,
+    clockOffsetMs: 0,
+  };
   const settings = createStoredValue(device, 'settings', initialSettings);
   const serverClock = createServerClock(device, settings);
   const connection = createConnection(device, serverClock);
@@ -39,8 +47,12 @@ export function createAppServices(device: Device): AppServices {
     device,
     settings,
     publicApi,
-    clearUserData: async (userId) => (await getUserScope(userId)).clearCachedData(),
+    async clearUserData(userId) {
+      await deviceLock.removePin(userId);
+      await (await getUserScope(userId)).clearCachedData();
+    },
   });
+  const deviceLock = createDeviceLock(device, settings, sessions);
 
   function getUserScope(userId: string): Promise<UserScope> {
     const scope =
@@ -71,7 +83,20 @@ export function createAppServices(device: Device): AppServices {
 
   async function load(): Promise<void> {
     await Promise.all([settings.load(), sessions.load(), outbox.entries.load()]);
+    await deviceLock.load();
   }
 
-  return { device, settings, serverClock, connection, publicApi, sessions, outbox, getUserScope, load, start };
+  return {
+    device,
+    settings,
+    serverClock,
+    connection,
+    publicApi,
+    sessions,
+    outbox,
+    deviceLock,
+    getUserScope,
+    load,
+    start,
+  };
 }

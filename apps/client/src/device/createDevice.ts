@@ -1,4 +1,4 @@
-import { randomUUID } from 'expo-crypto';
+import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
 import { modelName, osName } from 'expo-device';
 import { createCredentialStore } from './createCredentialStore';
 import { createFeedback } from './createFeedback';
@@ -19,6 +19,7 @@ export function createDevice(): Device {
     apiUrl,
     name: modelName ?? osName ?? 'Computer',
     createId: randomUUID,
+    hashText: (text) => digestStringAsync(CryptoDigestAlgorithm.SHA256, text),
     getTime: Date.now,
     compressor: createMediaCompressor(),
     credentials: createCredentialStore(),

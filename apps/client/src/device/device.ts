@@ -14,6 +14,8 @@ export interface Device {
   apiUrl: string;
   name: string;
   createId(): string;
+  /** SHA-256, as hexadecimal. */
+  hashText(text: string): Promise<string>;
   /** The device's own clock, in epoch milliseconds. It can be wrong; `serverClock` corrects it. */
   getTime(): number;
   compressor: MediaCompressor;

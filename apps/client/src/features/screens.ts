@@ -6,6 +6,7 @@ import { organisationScreens } from './organisation/screens';
 import { peopleScreens } from './people/screens';
 import { readingScreens } from './reading/screens';
 import { settingsScreens } from './settings/screens';
+import { sharedDeviceScreens } from './sharedDevice/screens';
 import { syncScreens } from './sync/screens';
 
 /** Every screen of a signed-in user. */
@@ -18,5 +19,6 @@ export const screens = {
   ...peopleScreens,
   ...readingScreens,
   ...settingsScreens,
+  ...sharedDeviceScreens,
   ...syncScreens,
 };

@@ -1,7 +1,8 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppModal } from './AppModal';
 import { IconButton } from './Button';
 import { KeyboardAvoidingView } from './keyboard';
 import { useLayout } from './layout';
@@ -42,7 +43,7 @@ export function Sheet({
   const bottomInset = isPhone ? insets.bottom : 0;
 
   return (
-    <Modal
+    <AppModal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -85,7 +86,7 @@ export function Sheet({
           {footer && <View style={[styles.footer, { paddingBottom: Math.max(bottomInset, 12) }]}>{footer}</View>}
         </SheetPanel>
       </KeyboardAvoidingView>
-    </Modal>
+    </AppModal>
   );
 }
 

@@ -10,12 +10,14 @@ import { EMAIL_INPUT_PROPS, FormTextField } from '../../ui/FormTextField';
 import { Screen } from '../../ui/Screen';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { usePinProfiles } from '../sharedDevice/usePinProfiles';
 import { AccountHeading } from './AccountHeading';
 import { getSignInErrorMessage } from './getSignInErrorMessage';
 import type { SignedOutNavigation } from './signedOutParams';
 
 export function SignInScreen({ navigation }: { navigation: SignedOutNavigation }): ReactElement {
-  const { sessions, publicApi } = useServices();
+  const { sessions, publicApi, deviceLock } = useServices();
+  const isShared = usePinProfiles().length > 0;
   const form = useSchemaForm<InferType<typeof signInSchema>>({
     schema: signInSchema,
     defaultValues: { email: '', password: '' },
@@ -51,6 +53,9 @@ export function SignInScreen({ navigation }: { navigation: SignedOutNavigation }
             variant="secondary"
             onPress={() => navigation.navigate('AcceptInvite')}
           />
+          {isShared && (
+            <Button label="Back to the PIN screen" variant="text" isCompact onPress={() => void deviceLock.lock()} />
+          )}
           <Row gap={0} wraps style={{ justifyContent: 'center' }}>
             <Text color="textSecondary">Run a service?</Text>
             <Button

@@ -1,6 +1,6 @@
 import { ROLE_LABELS } from '@childcare/core/accounts/profile.ts';
 import type { ReactElement } from 'react';
-import { useProfile } from '../../app/contexts';
+import { useProfile, useServices } from '../../app/contexts';
 import { useNavigator } from '../../navigation/useNavigator';
 import { Avatar } from '../../ui/Avatar';
 import type { Layout } from '../../ui/layout';
@@ -8,32 +8,40 @@ import { Column } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { MIN_TARGET_SIZE } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
+import { usePinProfiles } from '../sharedDevice/usePinProfiles';
 
-/** Shows who is signed in: on Home on phones, and at the foot of the rail and the sidebar. */
+/** Shows who is signed in. It opens Settings, or on a shared device the lock screen. */
 export function AccountButton({ layout }: { layout: Layout }): ReactElement {
   const { name, role } = useProfile();
+  const { deviceLock } = useServices();
   const navigator = useNavigator();
+  const isShared = usePinProfiles().length > 0;
+  const isRail = layout === 'tablet';
   return (
     <Touchable
-      aria-label={`Account: ${name}`}
-      onPress={() => navigator.openSection('Settings')}
+      aria-label={`${isShared ? 'Switch from' : 'Account:'} ${name}`}
+      onPress={() => (isShared ? void deviceLock.lock() : navigator.openSection('Settings'))}
       style={{
         minHeight: MIN_TARGET_SIZE,
-        flexDirection: 'row',
+        flexDirection: isRail ? 'column' : 'row',
         alignItems: 'center',
-        justifyContent: 'center',
-        gap: 10,
+        gap: isRail ? 2 : 10,
         padding: 4,
       }}
     >
-      <Avatar name={name} size={layout === 'tablet' ? 44 : 36} />
+      <Avatar name={name} size={isRail ? 44 : 36} />
+      {isRail && isShared && (
+        <Text variant="caption" color="textSecondary">
+          Switch
+        </Text>
+      )}
       {layout === 'computer' && (
         <Column fills>
           <Text variant="strong" numberOfLines={1}>
             {name}
           </Text>
           <Text variant="caption" color="textSecondary">
-            {ROLE_LABELS[role]}
+            {isShared ? 'Lock or switch' : ROLE_LABELS[role]}
           </Text>
         </Column>
       )}

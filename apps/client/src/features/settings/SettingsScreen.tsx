@@ -2,6 +2,7 @@ import { ROLE_LABELS } from '@childcare/core/accounts/profile.ts';
 import Building from 'lucide-react-native/icons/building';
 import Camera from 'lucide-react-native/icons/camera';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import TabletSmartphone from 'lucide-react-native/icons/tablet-smartphone';
 import type { ReactElement } from 'react';
 import { useProfile } from '../../app/contexts';
 import { useNavigator } from '../../navigation/useNavigator';
@@ -29,6 +30,14 @@ export function SettingsScreen(): ReactElement {
       <RowGroup>
         {profile.role === 'admin' && (
           <ListRow title="Services and rooms" icon={Building} tone="amber" onPress={() => navigator.open('Services')} />
+        )}
+        {profile.role !== 'parent' && (
+          <ListRow
+            title="Shared device"
+            subtitle="Switch between educators with a PIN"
+            icon={TabletSmartphone}
+            onPress={() => navigator.open('SharedDevice')}
+          />
         )}
         {profile.role === 'parent' && (
           <ListRow title="Photo consent" icon={Camera} tone="violet" onPress={() => navigator.open('PhotoConsent')} />

@@ -1,7 +1,7 @@
 import type { MediaView } from '@childcare/core/media/media.ts';
 import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactElement } from 'react';
-import { Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { GalleryControls } from './GalleryControls';
@@ -77,7 +77,7 @@ export function Gallery({ media, initialIndex, onClose }: Props): ReactElement |
     return null;
   }
   return (
-    <Modal
+    <AppModal
       transparent
       animationType="fade"
       statusBarTranslucent
@@ -98,7 +98,7 @@ export function Gallery({ media, initialIndex, onClose }: Props): ReactElement |
           onClose={onClose}
         />
       </GestureHandlerRootView>
-    </Modal>
+    </AppModal>
   );
 }
 
