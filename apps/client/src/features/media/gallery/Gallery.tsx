@@ -2,6 +2,7 @@ import type { MediaView } from '@childcare/core/media/media.ts';
 import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AppModal } from '../../../ui/AppModal';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { GalleryControls } from './GalleryControls';
