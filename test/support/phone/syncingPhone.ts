@@ -1,6 +1,7 @@
 import { waitFor } from '@testing-library/react-native';
 import { expect } from '@jest/globals';
 import { randomUUID } from 'node:crypto';
+import { getDocumentEntityKey } from '../../../apps/client/src/features/documents/documentEntries.ts';
 import { queueSave } from '../../../apps/client/src/features/documents/draftStore.ts';
 import { addCommentWrite } from '../../../apps/client/src/features/engagement/engagementWrites.ts';
 import { buildDocumentInput } from '../factories/documents.ts';
@@ -29,4 +30,11 @@ export function queueComment(services, author, docId, text) {
 
 export function waitUntilSent(services, author, timeout?) {
   return waitFor(() => expect(services.outbox.listEntries(author.id)).toEqual([]), { timeout });
+}
+
+export async function queueUpload(services, phone, author, { docId, mediaId }) {
+  const scope = await services.getUserScope(author.id);
+  const filePath = await phone.files.importFile(phone.picker.createFile().uri);
+  const options = { label: 'Photo', filePath, prerequisiteKeys: [getDocumentEntityKey(docId)] };
+  await scope.outbox.enqueue(author.id, scope.outbox.getDefinition('uploadMedia'), { mediaId }, options);
 }

@@ -2,6 +2,6 @@
 export function storeAppForOffline(): void {
   // Expo's development server has no worker. A failed registration is repeated at the next start.
   if (!__DEV__) {
-    navigator.serviceWorker.register('/app/service-worker.js').catch(() => {});
+    navigator.serviceWorker.register('/app/service-worker.js', { scope: '/app' }).catch(() => {});
   }
 }

@@ -11,6 +11,8 @@ export function registerWebApp(app: FastifyInstance, webAppDirectory: string): v
       scope.addHook('onSend', async (request, reply) => {
         const isImmutable = reply.statusCode === 200 && CONTENT_HASH_PATTERN.test(request.url);
         reply.header('cache-control', isImmutable ? 'public, max-age=31536000, immutable' : 'no-cache');
+        // Home is at /app, which a worker's default scope of /app/ would not cover.
+        reply.header('service-worker-allowed', '/app');
       });
       // A page address is a deep link that the app resolves; a missing asset stays a 404.
       scope.setNotFoundHandler((request, reply) =>
