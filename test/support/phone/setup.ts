@@ -1,4 +1,4 @@
-import { afterEach, beforeEach, expect, jest } from '@jest/globals';
+import { afterAll, afterEach, beforeEach, expect, jest } from '@jest/globals';
 import { cleanup, configure } from '@testing-library/react-native';
 import { format } from 'node:util';
 import 'react-native-gesture-handler/jestSetup';
@@ -61,3 +61,6 @@ afterEach(async () => {
   powerOffPhones();
   expect(warnings).toEqual([]);
 });
+
+// Lets tentap's last timer fire while the environment still exists.
+afterAll(() => new Promise((resolve) => setTimeout(resolve, 250)));

@@ -72,7 +72,13 @@ export function FamilyPreview({
   return (
     <>
       <Card isPadded={false}>
-        {visualMedia.length > 0 && <PhotoGrid media={visualMedia} />}
+        {visualMedia.length > 1 ? (
+          <PhotoGrid media={visualMedia} />
+        ) : (
+          visualMedia.map((item) => (
+            <MediaImage key={item.id} media={item} variant="preview" style={styles.singlePhoto} />
+          ))
+        )}
         <Column gap={8} style={styles.text}>
           <Text variant="title">
             <HighlightedText text={view.title} onPressReplacement={onPressReplacement} />
@@ -125,6 +131,8 @@ export function FamilyPreview({
 }
 
 const styles = StyleSheet.create({
+  // Short, so that the text and the hidden items are in view too.
+  singlePhoto: { aspectRatio: 2.1 },
   text: { padding: 16 },
   thumbnail: { width: 44, height: 44, borderRadius: 12 },
 });

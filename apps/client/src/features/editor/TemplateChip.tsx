@@ -3,12 +3,15 @@ import { applyTemplate } from '@childcare/core/templates/applyTemplate.ts';
 import type { Template } from '@childcare/core/templates/template.ts';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useRouteQuery } from '../../api/useRouteQuery';
 import { Chip } from '../../ui/Chip';
 import type { Option } from '../../ui/Choice';
-import { useLayout } from '../../ui/layout';
 import { OptionSheet } from '../../ui/Select';
 import type { Editor } from './useEditor';
+
+// The back button, the save status and the menu share a phone's header with this chip.
+const OTHER_HEADER_WIDTH = 236;
 
 // An option's value is a template's id, or a document type for a blank page.
 const BLANK_OPTIONS = DOCUMENT_TYPES.map((type) => ({
@@ -22,7 +25,7 @@ function mapOption({ id, name, bodySkeleton }: Template): Option<string> {
 
 export function TemplateChip({ editor: { document, session, readBody } }: { editor: Editor }): ReactElement {
   const { templateId, type } = document.content;
-  const isWide = useLayout() !== 'phone';
+  const maxWidth = Math.min(useWindowDimensions().width - OTHER_HEADER_WIDTH, 320);
   const [isOpen, setIsOpen] = useState(false);
   const templates = useRouteQuery('listTemplates', {}).data?.templates ?? [];
   const currentTemplate = templates.find(({ id }) => id === templateId);
@@ -51,7 +54,7 @@ export function TemplateChip({ editor: { document, session, readBody } }: { edit
         aria-label={`Template: ${label}`}
         trailingIcon={ChevronDown}
         onPress={() => setIsOpen(true)}
-        style={{ flexShrink: 1, maxWidth: isWide ? 320 : 160 }}
+        style={{ flexShrink: 1, maxWidth }}
       />
       {isOpen && (
         <OptionSheet

@@ -80,4 +80,4 @@ export function FormatToolbar({ editorRef, selection }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ toolbar: { flexGrow: 0, flexShrink: 0 } });
+const styles = StyleSheet.create({ toolbar: { flexGrow: 0, flexShrink: 0, marginHorizontal: -12 } });
