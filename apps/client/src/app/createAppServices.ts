@@ -6,6 +6,7 @@ import type { Device } from '../device/device';
 import { createDeviceLock, type DeviceLock } from '../features/sharedDevice/deviceLock';
 import { userCollections } from '../features/userCollections';
 import { writeDefinitions } from '../features/writeDefinitions';
+import { createStoredCollection } from '../storage/storedCollection';
 import { createStoredValue, type StoredValue } from '../storage/storedValue';
 import { createOutbox, type Outbox } from '../sync/outbox';
 import { startOutboxSender } from '../sync/startOutboxSender';
@@ -42,6 +43,11 @@ export function createAppServices(device: Device): AppServices {
   const connection = createConnection(device, serverClock);
   const publicApi = createApiClient((request) => connection.send(request));
   const outbox = createOutbox(device, serverClock, writeDefinitions);
+  const sharedCollections = new Map(
+    userCollections
+      .filter((definition) => definition.isShared)
+      .map((definition) => [definition, createStoredCollection(device, `shared/${definition.name}`)]),
+  );
   const scopesByUserId = new Map<string, Promise<UserScope>>();
   const sessions = createSessions({
     device,
@@ -57,7 +63,14 @@ export function createAppServices(device: Device): AppServices {
   function getUserScope(userId: string): Promise<UserScope> {
     const scope =
       scopesByUserId.get(userId) ??
-      loadUserScope(userId, { device, connection, sessions, outbox, collectionDefinitions: userCollections });
+      loadUserScope(userId, {
+        device,
+        connection,
+        sessions,
+        outbox,
+        collectionDefinitions: userCollections,
+        sharedCollections,
+      });
     scopesByUserId.set(userId, scope);
     scope.catch(() => scopesByUserId.delete(userId));
     return scope;

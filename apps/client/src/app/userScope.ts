@@ -33,6 +33,7 @@ interface UserScopeDependencies {
   sessions: Sessions;
   outbox: Outbox;
   collectionDefinitions: UserCollectionDefinition<unknown>[];
+  sharedCollections: Map<UserCollectionDefinition<unknown>, StoredCollection<unknown>>;
 }
 
 function listGrants({ role, rooms, wards }: Profile): string[] {
@@ -41,14 +42,14 @@ function listGrants({ role, rooms, wards }: Profile): string[] {
 }
 
 export async function loadUserScope(userId: string, dependencies: UserScopeDependencies): Promise<UserScope> {
-  const { device, sessions, outbox, collectionDefinitions } = dependencies;
+  const { device, sessions, outbox, collectionDefinitions, sharedCollections } = dependencies;
   const queryCache = createStoredQueryCache(device.storage, userId);
   const { queryClient } = queryCache;
   const api = createUserApi(userId, { ...dependencies, onAccessChanged: () => void refreshProfile() });
   const collections = new Map(
     collectionDefinitions.map((definition) => [
       definition,
-      createStoredCollection(device, `user/${userId}/${definition.name}`),
+      sharedCollections.get(definition) ?? createStoredCollection(device, `user/${userId}/${definition.name}`),
     ]),
   );
 
@@ -89,7 +90,10 @@ export async function loadUserScope(userId: string, dependencies: UserScopeDepen
     invalidateRoutes: (routeNames) =>
       queryClient.invalidateQueries({ predicate: ({ queryKey }) => routeNames.includes(queryKey[0] as RouteName) }),
     async clearCachedData() {
-      const cachedDefinitions = collectionDefinitions.filter((definition) => !definition.isUnsentWork);
+      const hasSignedInUser = Object.values(sessions.store.getState()).some((session) => session.profile !== null);
+      const cachedDefinitions = collectionDefinitions.filter(
+        ({ isUnsentWork, isShared }) => !isUnsentWork && !(isShared && hasSignedInUser),
+      );
       await Promise.all([
         queryCache.clear(),
         device.images.clear(userId),

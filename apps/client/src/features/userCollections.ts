@@ -1,4 +1,5 @@
 import type { UserCollectionDefinition } from '../storage/userCollection';
+import { attendanceEventCollection } from './attendance/attendanceWrite';
 import { captureCollection } from './capture/captureStore';
 import { documentCollections } from './documents/documentCollections';
 import { commentDraftCollection } from './engagement/commentDraftCollection';
@@ -7,6 +8,7 @@ import { roomSelectionCollection } from './rooms/roomSelectionCollection';
 
 /** Every per-user collection. They are loaded before the user's first screen. */
 export const userCollections: UserCollectionDefinition<unknown>[] = [
+  attendanceEventCollection,
   captureCollection,
   ...documentCollections,
   commentDraftCollection,

@@ -1,7 +1,13 @@
 import type { WriteDefinition } from '../sync/writeDefinition';
+import { attendanceWrite } from './attendance/attendanceWrite';
 import { documentWrites } from './documents/documentWrites';
 import { engagementWrites } from './engagement/engagementWrites';
 import { uploadWrites } from './media/mediaUploads';
 
 /** Every write that can be queued. The outbox finds a stored entry's definition here by its route. */
-export const writeDefinitions: WriteDefinition[] = [...documentWrites, ...engagementWrites, ...uploadWrites];
+export const writeDefinitions: WriteDefinition[] = [
+  attendanceWrite,
+  ...documentWrites,
+  ...engagementWrites,
+  ...uploadWrites,
+];

@@ -1,6 +1,7 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { AccountTables } from './tables/accounts.ts';
+import type { AttendanceTables } from './tables/attendance.ts';
 import type { DocumentTables } from './tables/documents.ts';
 import type { PeopleTables } from './tables/people.ts';
 import type { ReadingTables } from './tables/reading.ts';
@@ -8,6 +9,7 @@ import type { ReadingTables } from './tables/reading.ts';
 // prettier-ignore
 export interface Tables extends
   AccountTables,
+  AttendanceTables,
   DocumentTables,
   PeopleTables,
   ReadingTables {}

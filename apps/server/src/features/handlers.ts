@@ -1,6 +1,7 @@
 import type { Routes } from '@childcare/core/api/routes.ts';
 import type { Handlers } from '../http/handler.ts';
 import { accountHandlers } from './accounts/handlers.ts';
+import { attendanceHandlers } from './attendance/handlers.ts';
 import { documentHandlers } from './documents/handlers.ts';
 import { engagementHandlers } from './engagement/handlers.ts';
 import { frameworkHandlers } from './frameworks/handlers.ts';
@@ -14,6 +15,7 @@ import { templateHandlers } from './templates/handlers.ts';
 
 export const handlers: Handlers<Routes> = {
   ...accountHandlers,
+  ...attendanceHandlers,
   ...documentHandlers,
   ...engagementHandlers,
   ...frameworkHandlers,

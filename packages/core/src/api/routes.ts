@@ -1,5 +1,6 @@
 import type { InferType, Schema } from 'yup';
 import { accountRoutes } from '../accounts/routes.ts';
+import { attendanceRoutes } from '../attendance/routes.ts';
 import { documentRoutes } from '../documents/routes.ts';
 import { engagementRoutes } from '../engagement/routes.ts';
 import { frameworkRoutes } from '../frameworks/routes.ts';
@@ -14,6 +15,7 @@ import { templateRoutes } from '../templates/routes.ts';
 /** The API contract. The typed client, the handler types, validation and OpenAPI all derive from it. */
 export const routes = {
   ...accountRoutes,
+  ...attendanceRoutes,
   ...documentRoutes,
   ...engagementRoutes,
   ...frameworkRoutes,

@@ -1,0 +1,11 @@
+import type { attendanceRoutes } from '@childcare/core/attendance/routes.ts';
+import type { Handlers } from '../../http/handler.ts';
+import { getRoomAttendance, getWardAttendance, listRoomGuardians } from './readAttendance.ts';
+import { recordAttendanceEvent } from './recordAttendanceEvent.ts';
+
+export const attendanceHandlers: Handlers<typeof attendanceRoutes> = {
+  recordAttendanceEvent,
+  getRoomAttendance,
+  listRoomGuardians,
+  getWardAttendance,
+};

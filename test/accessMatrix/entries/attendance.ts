@@ -1,0 +1,15 @@
+import { ATTENDANCE_DATE, buildAttendanceEvent } from '@childcare/test-support/factories/attendance.ts';
+
+export default {
+  recordAttendanceEvent: {
+    caller: 'educator',
+    newIdPaths: ['eventId'],
+    createInput: ({ ownChild }) => buildAttendanceEvent(ownChild, 'sign_in', '08:00'),
+  },
+  getRoomAttendance: { caller: 'educator', createInput: ({ room }) => ({ roomId: room.id }) },
+  listRoomGuardians: { caller: 'educator', createInput: ({ room }) => ({ roomId: room.id }) },
+  getWardAttendance: {
+    caller: 'parent',
+    createInput: ({ ownChild }) => ({ childId: ownChild.id, date: ATTENDANCE_DATE }),
+  },
+};
