@@ -1,0 +1,49 @@
+import { NOTIFICATION_TARGET_TYPES, type NotificationTargetType } from '@childcare/core/notifications/notification.ts';
+import { sql, type RawBuilder } from 'kysely';
+import type { Viewer } from '../../access/actor.ts';
+import { isConversationVisible } from '../../access/conversations.ts';
+import { isDocumentVisible } from '../../access/documents.ts';
+import { isAnyOf } from '../../access/predicate.ts';
+
+interface TargetDefinition {
+  /** The target's screen in the web app, for the link in an e-mail. */
+  getPath(targetId: string): string;
+  /** Selects one line about `notification.target_id` for the list, and no row when `viewer` may not open it. */
+  selectSubject(viewer: Viewer): RawBuilder<string | null>;
+}
+
+const childName = sql`coalesce(child.preferred_name, child.first_name)`;
+
+/** A title can name another child, so a parent gets their own children's names instead. */
+function selectDocumentSubject(viewer: Viewer): RawBuilder<string> {
+  return viewer.role === 'parent'
+    ? sql`(
+        select 'About ' || string_agg(${childName}, ' and ' order by ${childName})
+        from document_child join child on child.id = document_child.child_id
+        where document_child.doc_id = document.id and ${isAnyOf('child.id', viewer.childIds)}
+      )`
+    : sql`document.title`;
+}
+
+export const NOTIFICATION_TARGETS: Record<NotificationTargetType, TargetDefinition> = {
+  conversation: {
+    getPath: (conversationId) => `messages/${conversationId}`,
+    selectSubject: (viewer) => sql`
+      select 'About ' || ${childName} from conversation join child on child.id = conversation.child_id
+      where conversation.id = notification.target_id and ${isConversationVisible(viewer)}`,
+  },
+  document: {
+    getPath: (docId) => `documents/${docId}`,
+    selectSubject: (viewer) => sql`
+      select ${selectDocumentSubject(viewer)} from document
+      where document.id = notification.target_id and ${isDocumentVisible(viewer)}`,
+  },
+};
+
+/** The subject of the `notification` row. It is null when `viewer` may not open the target. */
+export function selectSubject(viewer: Viewer): RawBuilder<string | null> {
+  const branches = NOTIFICATION_TARGET_TYPES.map(
+    (type) => sql`when ${type} then (${NOTIFICATION_TARGETS[type].selectSubject(viewer)})`,
+  );
+  return sql`(case notification.target_type ${sql.join(branches, sql` `)} end)`;
+}
