@@ -12,6 +12,7 @@ import { systemClock } from 'pg-boss';
 import { checkDatabaseExists, getDatabaseUrl, runOnDatabaseServer } from './databaseServer.ts';
 import { DEMO_LOGINS, DEMO_PASSWORD } from './demo/demoPeople.ts';
 import { seedDemo } from './demo/seedDemo.ts';
+import { createFakePushSender } from './fakePushSender.ts';
 import { startSmtpInbox } from './smtpInbox.ts';
 
 const API_PORT = 3000;
@@ -62,6 +63,7 @@ const options: ServerOptions = {
   clock: systemClock,
   mailer: createSmtpMailer(inbox.smtpUrl, 'Childcare Documentation <no-reply@example.com>'),
   mediaStorage: createDiskMediaStorage(path.join(DATA_DIRECTORY, 'media')),
+  pushSender: createFakePushSender(({ title, body }) => console.log(`\n── Push from ${title}: ${body}`)),
   settings: {
     signingSecret: state.signingSecret,
     webAppUrl: `http://localhost:${EXPO_PORT}/app`,
@@ -85,7 +87,7 @@ App      http://localhost:${EXPO_PORT}
 API      http://localhost:${API_PORT}  (contract at /openapi.json)
 Logins   ${Object.values(DEMO_LOGINS).join(', ')}
 Password ${DEMO_PASSWORD}
-E-mails are printed here.
+E-mails and push notifications are printed here.
 `);
 
 const expo = spawn(

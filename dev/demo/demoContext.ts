@@ -14,6 +14,7 @@ import { isWeekend } from 'date-fns/isWeekend';
 import { parseISO } from 'date-fns/parseISO';
 import { randomUUID } from 'node:crypto';
 import { systemClock } from 'pg-boss';
+import { createFakePushSender } from '../fakePushSender.ts';
 
 export const DEMO_TIME_ZONE = 'Australia/Sydney';
 const MAX_TIMER_DELAY_MS = 60_000;
@@ -48,6 +49,7 @@ export async function createDemoContext(options: ServerOptions): Promise<DemoCon
       setTimeout: (callback, delayMs) => systemClock.setTimeout(callback, Math.min(delayMs, MAX_TIMER_DELAY_MS)),
     },
     mailer: { send: async () => {} },
+    pushSender: createFakePushSender(),
   });
   const { database } = dependencies;
   const idsByName = new Map<string, string>();

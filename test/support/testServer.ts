@@ -13,6 +13,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { TestClock } from 'pg-boss';
+import { createFakePushSender } from '../../dev/fakePushSender.ts';
 import { startSmtpInbox } from '../../dev/smtpInbox.ts';
 import { TEST_PASSWORD } from './factories/people.ts';
 import { createTestDatabase } from './testDatabase.ts';
@@ -39,6 +40,7 @@ export async function startTestServer({ clock = new TestClock(Date.now()), ...se
     clock,
     mailer: createSmtpMailer(inbox.smtpUrl, 'service@example.com'),
     mediaStorage: createDiskMediaStorage(mediaDirectory),
+    pushSender: createFakePushSender(),
     settings: {
       signingSecret: randomUUID(),
       webAppUrl: 'http://localhost/app',
@@ -81,6 +83,7 @@ export async function startTestServer({ clock = new TestClock(Date.now()), ...se
     dependencies,
     mediaDirectory,
     mails,
+    pushSender: options.pushSender,
     clock,
     passwordHash: await hash(TEST_PASSWORD),
     getAccessToken,

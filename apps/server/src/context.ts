@@ -3,6 +3,7 @@ import type { Database } from './database/database.ts';
 import type { JobQueue } from './jobs/jobQueue.ts';
 import type { Mailer } from './providers/mailer.ts';
 import type { MediaStorage } from './providers/mediaStorage.ts';
+import type { PushSender } from './providers/pushSender.ts';
 
 export interface ServerSettings {
   /** Signs access tokens, refresh tokens and media links. The same on every process. */
@@ -19,6 +20,7 @@ export interface Dependencies {
   clock: Clock;
   mailer: Mailer;
   mediaStorage: MediaStorage;
+  pushSender: PushSender;
   jobQueue: JobQueue;
   settings: ServerSettings;
 }

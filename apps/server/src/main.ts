@@ -3,6 +3,7 @@ import { systemClock } from 'pg-boss';
 import { ValidationError } from 'yup';
 import { createServer } from './createServer.ts';
 import { createDatabase } from './database/database.ts';
+import { createExpoPushSender } from './providers/createExpoPushSender.ts';
 import { createSmtpMailer } from './providers/mailer.ts';
 import { createDiskMediaStorage } from './providers/mediaStorage.ts';
 import { readConfiguration, type Configuration } from './readConfiguration.ts';
@@ -24,6 +25,10 @@ const { app } = await createServer({
   clock: systemClock,
   mailer: createSmtpMailer(configuration.SMTP_URL, configuration.MAIL_FROM),
   mediaStorage: createDiskMediaStorage(configuration.MEDIA_DIRECTORY),
+  pushSender: createExpoPushSender({
+    accessToken: configuration.EXPO_ACCESS_TOKEN,
+    onError: (errorCode) => console.error(`Push failed with errorCode ${errorCode}`),
+  }),
   webAppDirectory: path.join(import.meta.dirname, '../../client/dist'),
   settings: {
     signingSecret: configuration.SIGNING_SECRET,

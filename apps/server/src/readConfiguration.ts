@@ -11,6 +11,7 @@ const environmentSchema = object({
     .required()
     .matches(/^smtps?:\/\//, 'SMTP_URL must start with smtp:// or smtps://'),
   MAIL_FROM: string().required(),
+  EXPO_ACCESS_TOKEN: string().optional(),
   HOST: string().default('127.0.0.1'),
   PORT: number().integer().min(1).max(65535).default(3000),
   ALLOW_SIGN_UP: boolean().default(true),

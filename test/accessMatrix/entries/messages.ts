@@ -24,7 +24,10 @@ export default {
   reportTyping: { caller: 'parent', createInput: createConversationInput },
   markConversationRead: {
     caller: 'parent',
-    createInput: async (fixture, server) => ({ ...(await createConversationInput(fixture, server)), sequenceNumber: 1 }),
+    createInput: async (fixture, server) => ({
+      ...(await createConversationInput(fixture, server)),
+      sequenceNumber: 1,
+    }),
   },
   sendMessage: {
     caller: 'parent',

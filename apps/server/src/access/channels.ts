@@ -2,6 +2,7 @@ import { idField } from '@childcare/core/api/fields.ts';
 import type { ChannelKind } from '@childcare/core/realtime/messages.ts';
 import { ForbiddenError, NotFoundError } from '../http/errors.ts';
 import type { ActorContext } from '../http/handler.ts';
+import { requireConversation } from './conversations.ts';
 import { requireDocument } from './documents.ts';
 import { requireRoom } from './rooms.ts';
 import { requireSubscription } from './routePolicy.ts';
@@ -9,6 +10,7 @@ import { requireSubscription } from './routePolicy.ts';
 const idSchema = idField();
 
 const CHANNEL_CHECKS: Record<ChannelKind, (context: ActorContext, id: string) => Promise<unknown>> = {
+  conversation: requireConversation,
   doc: requireDocument,
   async room(context, roomId) {
     if (context.actor.role === 'parent') {

@@ -3,6 +3,8 @@ import pg from 'pg';
 import type { AccountTables } from './tables/accounts.ts';
 import type { AttendanceTables } from './tables/attendance.ts';
 import type { DocumentTables } from './tables/documents.ts';
+import type { MessageTables } from './tables/messages.ts';
+import type { NotificationTables } from './tables/notifications.ts';
 import type { PeopleTables } from './tables/people.ts';
 import type { ReadingTables } from './tables/reading.ts';
 
@@ -11,6 +13,8 @@ export interface Tables extends
   AccountTables,
   AttendanceTables,
   DocumentTables,
+  MessageTables,
+  NotificationTables,
   PeopleTables,
   ReadingTables {}
 

@@ -6,6 +6,8 @@ import { documentHandlers } from './documents/handlers.ts';
 import { engagementHandlers } from './engagement/handlers.ts';
 import { frameworkHandlers } from './frameworks/handlers.ts';
 import { mediaHandlers } from './media/handlers.ts';
+import { messageHandlers } from './messages/handlers.ts';
+import { notificationHandlers } from './notifications/handlers.ts';
 import { organisationHandlers } from './organisation/handlers.ts';
 import { pdfHandlers } from './pdf/handlers.ts';
 import { peopleHandlers } from './people/handlers.ts';
@@ -20,6 +22,8 @@ export const handlers: Handlers<Routes> = {
   ...engagementHandlers,
   ...frameworkHandlers,
   ...mediaHandlers,
+  ...messageHandlers,
+  ...notificationHandlers,
   ...organisationHandlers,
   ...pdfHandlers,
   ...peopleHandlers,

@@ -2,6 +2,15 @@ import type { Job } from '../jobs/jobQueue.ts';
 import { sendEmailCodeJob } from './accounts/emailCodes.ts';
 import { sendInviteJob } from './accounts/invites.ts';
 import { deleteRemovedMediaFilesJob } from './media/deleteRemovedMediaFiles.ts';
+import { deliverNotificationsJob } from './notifications/deliverNotifications.ts';
+import { checkPushReceiptsJob } from './notifications/pushTokens.ts';
 import { indexChildDocumentsJob } from './privacy/indexChildDocuments.ts';
 
-export const jobs: Job<never>[] = [sendEmailCodeJob, sendInviteJob, deleteRemovedMediaFilesJob, indexChildDocumentsJob];
+export const jobs: Job<never>[] = [
+  sendEmailCodeJob,
+  sendInviteJob,
+  deleteRemovedMediaFilesJob,
+  deliverNotificationsJob,
+  checkPushReceiptsJob,
+  indexChildDocumentsJob,
+];

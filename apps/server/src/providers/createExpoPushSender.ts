@@ -28,7 +28,9 @@ export function createExpoPushSender({ accessToken, onError }: Options): PushSen
   async function sendChunk(chunk: ExpoPushMessage[]): Promise<PushResult[]> {
     try {
       const tickets = await expo.sendPushNotificationsAsync(chunk);
-      return tickets.map((ticket) => (ticket.status === 'ok' ? { status: 'accepted', receiptId: ticket.id } : mapError(ticket)));
+      return tickets.map((ticket) =>
+        ticket.status === 'ok' ? { status: 'accepted', receiptId: ticket.id } : mapError(ticket),
+      );
     } catch (error) {
       const failure = reportFailure((error as { code?: string }).code ?? 'RequestFailed');
       return chunk.map(() => failure);

@@ -8,9 +8,7 @@ export interface PushMessage {
 }
 
 export type PushResult =
-  | { status: 'accepted'; receiptId: string }
-  | { status: 'unregistered' }
-  | { status: 'failed'; errorCode: string };
+  { status: 'accepted'; receiptId: string } | { status: 'unregistered' } | { status: 'failed'; errorCode: string };
 
 export type PushReceipt = { status: 'delivered' | 'unregistered' } | { status: 'failed'; errorCode: string };
 

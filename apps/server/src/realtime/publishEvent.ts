@@ -14,6 +14,11 @@ export interface RealtimeEvent {
 }
 
 /** Pass the current transaction as `database`: every server process gets the event when it commits. */
-export async function publishEvent(database: Database, event: RealtimeEvent): Promise<void> {
-  await sql`select pg_notify(${NOTIFY_CHANNEL}, ${JSON.stringify(event)})`.execute(database);
+export async function publishEvents(database: Database, events: RealtimeEvent[]): Promise<void> {
+  const payloads = events.map((event) => JSON.stringify(event));
+  await sql`select pg_notify(${NOTIFY_CHANNEL}, payload) from unnest(${payloads}::text[]) as payload`.execute(database);
+}
+
+export function publishEvent(database: Database, event: RealtimeEvent): Promise<void> {
+  return publishEvents(database, [event]);
 }

@@ -5,6 +5,8 @@ import { documentRoutes } from '../documents/routes.ts';
 import { engagementRoutes } from '../engagement/routes.ts';
 import { frameworkRoutes } from '../frameworks/routes.ts';
 import { mediaRoutes } from '../media/routes.ts';
+import { messageRoutes } from '../messages/routes.ts';
+import { notificationRoutes } from '../notifications/routes.ts';
 import { organisationRoutes } from '../organisation/routes.ts';
 import { pdfRoutes } from '../pdf/routes.ts';
 import { peopleRoutes } from '../people/routes.ts';
@@ -20,6 +22,8 @@ export const routes = {
   ...engagementRoutes,
   ...frameworkRoutes,
   ...mediaRoutes,
+  ...messageRoutes,
+  ...notificationRoutes,
   ...organisationRoutes,
   ...pdfRoutes,
   ...peopleRoutes,

@@ -1,5 +1,13 @@
 import { object, type InferType } from 'yup';
-import { booleanField, countField, enumField, idField, requiredTextField, stringField, timestampField } from '../api/fields.ts';
+import {
+  booleanField,
+  countField,
+  enumField,
+  idField,
+  requiredTextField,
+  stringField,
+  timestampField,
+} from '../api/fields.ts';
 import { ROLES } from '../api/route.ts';
 
 export const CONVERSATION_SORTS = ['newest', 'oldest', 'name'] as const;

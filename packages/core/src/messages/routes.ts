@@ -1,10 +1,29 @@
 import { object } from 'yup';
-import { booleanField, countField, cursorField, emptySchema, enumField, idField, pageField, textField } from '../api/fields.ts';
+import {
+  booleanField,
+  countField,
+  cursorField,
+  emptySchema,
+  enumField,
+  idField,
+  pageField,
+  textField,
+} from '../api/fields.ts';
 import { ROLES, type RouteTable } from '../api/route.ts';
-import { contactSchema, CONVERSATION_SORTS, conversationSchema, messageSchema, messageTextField } from './conversation.ts';
+import {
+  contactSchema,
+  CONVERSATION_SORTS,
+  conversationSchema,
+  messageSchema,
+  messageTextField,
+} from './conversation.ts';
 
 const conversationIdSchema = object({ conversationId: idField() });
-const searchSchema = object({ search: textField(200).optional(), childId: idField().optional(), cursor: cursorField() });
+const searchSchema = object({
+  search: textField(200).optional(),
+  childId: idField().optional(),
+  cursor: cursorField(),
+});
 
 export const messageRoutes = {
   listConversations: {

@@ -1,6 +1,7 @@
 import { object, string, type InferType } from 'yup';
+import { enumField } from '../api/fields.ts';
 import { addCalendarDays, getCalendarDate, getInstant } from '../dates/calendarDate.ts';
-import { timeZoneField } from '../organisation/organisation.ts';
+import { TIME_ZONES } from '../organisation/organisation.ts';
 
 const timeOfDayField = string()
   .required('Choose a time')
@@ -13,7 +14,7 @@ export const quietHoursSchema = object({
     'Choose different start and end times',
     (endTime, { parent }) => endTime !== (parent as { startTime?: string }).startTime,
   ),
-  timeZone: timeZoneField,
+  timeZone: enumField(TIME_ZONES),
 });
 export type QuietHours = InferType<typeof quietHoursSchema>;
 

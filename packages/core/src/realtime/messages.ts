@@ -3,11 +3,19 @@ import { enumField } from '../api/fields.ts';
 
 export const SOCKET_PATH = '/socket';
 
-export type ChannelKind = 'doc' | 'room' | 'user';
+export type ChannelKind = 'conversation' | 'doc' | 'room' | 'user';
 export type Channel = `${ChannelKind}:${string}`;
 
 /** An event says only that something changed. The client refetches, so filtering stays in the routes. */
-export type EventName = 'comment.new' | 'comment.deleted' | 'like.changed' | 'attendance.changed';
+export type EventName =
+  | 'comment.new'
+  | 'comment.deleted'
+  | 'like.changed'
+  | 'message.new'
+  | 'message.read'
+  | 'message.typing'
+  | 'notifications.changed'
+  | 'attendance.changed';
 
 export const clientMessageSchema = object({
   type: enumField(['authenticate', 'subscribe', 'unsubscribe', 'ping']),

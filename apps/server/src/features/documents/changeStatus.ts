@@ -4,6 +4,11 @@ import { getPublishErrors, getSubmitErrors } from '@childcare/core/documents/pub
 import { ConflictError } from '../../http/errors.ts';
 import type { ActorContext } from '../../http/handler.ts';
 import { recordAuditEvent } from '../audit/recordAuditEvent.ts';
+import {
+  notifyDocumentPublished,
+  notifyDocumentReturned,
+  notifyDocumentSubmitted,
+} from '../notifications/documentNotifications.ts';
 import { indexDocument } from '../privacy/indexDocument.ts';
 import { lockDocument, requireAction, requireNoPublishErrors, requireVersion } from './lockDocument.ts';
 
@@ -55,6 +60,7 @@ export async function submitDocument(
   requireAction('submit', context.actor, document);
   requireVersion(document, expectedVersion);
   requireNoPublishErrors(getSubmitErrors(document));
+  await notifyDocumentSubmitted(context, docId);
   return updateStatus(context, docId, { status: 'submitted', returnNote: null, updatedAt: context.now });
 }
 
@@ -68,7 +74,7 @@ export async function publishDocument(
   requireNoPublishErrors(getPublishErrors(document));
   await requireCompleteUploads(context, docId);
   await recordAuditEvent(context, 'document.published', docId);
-  return updateStatus(context, docId, {
+  const state = await updateStatus(context, docId, {
     status: 'published',
     returnNote: null,
     // A late autosave from another device then conflicts, instead of changing what families read.
@@ -76,6 +82,8 @@ export async function publishDocument(
     updatedAt: context.now,
     publishedAt: context.now,
   });
+  await notifyDocumentPublished(context, docId);
+  return state;
 }
 
 export async function returnDocument(
@@ -83,6 +91,7 @@ export async function returnDocument(
   { docId, note }: RouteInput<'returnDocument'>,
 ): Promise<ChangedState> {
   requireAction('return', context.actor, await lockDocument(context, docId));
+  await notifyDocumentReturned(context, docId);
   return updateStatus(context, docId, { status: 'draft', returnNote: note, updatedAt: context.now });
 }
 

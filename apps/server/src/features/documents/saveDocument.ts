@@ -4,6 +4,7 @@ import type { DocumentContent } from '@childcare/core/documents/documentContent.
 import { getPublishErrors } from '@childcare/core/documents/publishCheck.ts';
 import { requireRoom } from '../../access/rooms.ts';
 import type { ActorContext } from '../../http/handler.ts';
+import { notifyDocumentPublished } from '../notifications/documentNotifications.ts';
 import { indexDocument } from '../privacy/indexDocument.ts';
 import { lockDocument, requireAction, requireNoPublishErrors, requireVersion } from './lockDocument.ts';
 import { replaceMedia } from './replaceMedia.ts';
@@ -91,5 +92,8 @@ export async function saveDocument(context: ActorContext, input: RouteInput<'sav
   await replaceRelations(context, docId, content);
   await replaceMedia(context, docId, content.media);
   await indexDocument(context, docId);
+  if (state.status === 'published') {
+    await notifyDocumentPublished(context, docId);
+  }
   return state;
 }

@@ -6,6 +6,7 @@ import type { ActorContext } from '../../http/handler.ts';
 import { publishEvent } from '../../realtime/publishEvent.ts';
 import { recordAuditEvent } from '../audit/recordAuditEvent.ts';
 import { lockDocument } from '../documents/lockDocument.ts';
+import { notifyCommentAdded, removeCommentNotifications } from '../notifications/documentNotifications.ts';
 import { storeChildMentions } from '../privacy/storeChildMentions.ts';
 import { lockPublishedDocument, updateEngagementCounts } from './engagementCounts.ts';
 
@@ -28,6 +29,8 @@ export async function addComment(context: ActorContext, input: RouteInput<'addCo
   const target = input.parentCommentId === null ? null : await requireComment(context, docId, input.parentCommentId);
   // A staff reply has the audience of the comment that it answers.
   const familyUserId = actor.role === 'parent' ? actor.userId : (target?.familyUserId ?? null);
+  // Threads have one level.
+  const threadId = target && (target.parentCommentId ?? target.id);
   const insertedRow = await database
     .insertInto('comment')
     .values({
@@ -35,8 +38,7 @@ export async function addComment(context: ActorContext, input: RouteInput<'addCo
       orgId: actor.orgId,
       docId,
       authorId: actor.userId,
-      // Threads have one level.
-      parentCommentId: target && (target.parentCommentId ?? target.id),
+      parentCommentId: threadId,
       familyUserId,
       text,
       createdAt: now,
@@ -52,6 +54,7 @@ export async function addComment(context: ActorContext, input: RouteInput<'addCo
   }
   await updateEngagementCounts(database, docId);
   await publishEvent(database, { channel: `doc:${docId}`, name: 'comment.new', parentId: familyUserId ?? undefined });
+  await notifyCommentAdded(context, { docId, commentId, threadId, familyUserId });
 }
 
 export async function deleteComment(
@@ -72,5 +75,6 @@ export async function deleteComment(
     name: 'comment.deleted',
     parentId: familyUserId ?? undefined,
   });
+  await removeCommentNotifications(context, docId, commentId);
   await recordAuditEvent(context, 'comment.deleted', commentId, { docId });
 }

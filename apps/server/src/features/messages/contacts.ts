@@ -11,31 +11,35 @@ import { containsWords } from '../people/nameSearch.ts';
 import { childName, CONTACT_COLUMNS, contactSearchText, mapContact } from './contactColumns.ts';
 
 const CONTACT_PAGE_SIZE = 50;
-const sortKeySchema = object({ childName: stringField(), childId: idField(), userName: stringField(), userId: idField() });
+const sortKeySchema = object({
+  childName: stringField(),
+  childId: idField(),
+  userName: stringField(),
+  userId: idField(),
+});
 
 /** Parents write to staff and staff to parents. Someone who has not accepted their invite could not answer. */
 function isContact(viewer: Viewer): Predicate {
-  const isCounterpart =
+  // The array lets the planner look up each child's few contacts by id.
+  const counterpartIds =
     viewer.role === 'parent'
-      ? sql`app_user.role in ('admin', 'educator')`
-      : sql`app_user.id in (select parent_id from guardianship where child_id = child.id)`;
-  return sql<SqlBool>`(${isCounterpart} and app_user.joined_at is not null and ${mayMessageAboutChild})`;
+      ? sql`select id from app_user where org_id = ${viewer.orgId} and role = 'admin'
+            union all select educator_id from educator_room where room_id = child.room_id`
+      : sql`select parent_id from guardianship where child_id = child.id`;
+  return sql<SqlBool>`(
+    app_user.id = any(array(${counterpartIds})) and app_user.joined_at is not null and ${mayMessageAboutChild}
+  )`;
 }
 
 export const listContacts: Handler<'listContacts'> = async ({ database, actor }, { search, childId, cursor }) => {
   const sortKey = decodeCursor(cursor, sortKeySchema);
   const sortColumns = sql`${childName}, child.id, app_user.name, app_user.id`;
-  const children = database.selectFrom('child').innerJoin('room', 'room.id', 'child.roomId');
-  const candidateIds =
-    actor.role === 'parent'
-      ? sql`select id from app_user where org_id = ${actor.orgId} and role = 'admin'
-            union all select educator_id from educator_room where room_id = child.room_id`
-      : sql`select parent_id from guardianship where child_id = child.id`;
-  const rows = await children
-    .innerJoin('appUser', (join) => join.on(sql<SqlBool>`app_user.id = any(array(${candidateIds}))`))
+  const rows = await database
+    .selectFrom('child')
+    .innerJoin('room', 'room.id', 'child.roomId')
+    .innerJoin('appUser', (join) => join.on(isContact(actor)))
     .select(CONTACT_COLUMNS)
     .where(isChildVisible(actor))
-    .where(isContact(actor))
     .where(containsWords(contactSearchText, search))
     .$if(childId !== undefined, (query) => query.where('child.id', '=', childId ?? null))
     .$if(sortKey !== undefined, (query) =>
@@ -65,11 +69,13 @@ export const startConversation: Handler<'startConversation'> = async (context, {
   requireVisibleRow('userId', userId, contact);
 
   const [educatorId, parentId] = actor.role === 'parent' ? [userId, actor.userId] : [actor.userId, userId];
-  return database
-    .insertInto('conversation')
-    .values({ orgId: actor.orgId, educatorId, parentId, childId })
-    // The update changes nothing; it makes the statement return the existing row.
-    .onConflict((conflict) => conflict.columns(['educatorId', 'parentId', 'childId']).doUpdateSet({ childId }))
-    .returning('id as conversationId')
-    .executeTakeFirstOrThrow();
+  return (
+    database
+      .insertInto('conversation')
+      .values({ orgId: actor.orgId, educatorId, parentId, childId })
+      // The update changes nothing; it makes the statement return the existing row.
+      .onConflict((conflict) => conflict.columns(['educatorId', 'parentId', 'childId']).doUpdateSet({ childId }))
+      .returning('id as conversationId')
+      .executeTakeFirstOrThrow()
+  );
 };

@@ -92,7 +92,11 @@ export const listConversations: Handler<'listConversations'> = async (context, i
     ...(unreadOnly ? [sql<SqlBool>`${selectUnreadCount(context.actor.userId)} > 0`] : []),
   ];
   const conversations = await loadConversations(context, conditions, sort);
-  return createPage(conversations, ({ id, user, lastMessage }) => ({ name: user.name, sentAt: lastMessage?.sentAt, id }));
+  return createPage(conversations, ({ id, user, lastMessage }) => ({
+    name: user.name,
+    sentAt: lastMessage?.sentAt,
+    id,
+  }));
 };
 
 export const getConversation: Handler<'getConversation'> = async (context, { conversationId }) => {

@@ -7,7 +7,10 @@ import { markNotificationsRead } from '../notifications/readNotifications.ts';
 
 function requireWritable({ id, isWritable }: VisibleConversation): void {
   if (!isWritable) {
-    throw new ConflictError('conversation_read_only', `a participant of conversationId ${id} has no access to its child`);
+    throw new ConflictError(
+      'conversation_read_only',
+      `a participant of conversationId ${id} has no access to its child`,
+    );
   }
 }
 
@@ -41,7 +44,15 @@ export const sendMessage: Handler<'sendMessage'> = async (context, { conversatio
 
   await database
     .insertInto('message')
-    .values({ id: messageId, orgId: actor.orgId, conversationId, sequenceNumber, senderId: actor.userId, text, sentAt: now })
+    .values({
+      id: messageId,
+      orgId: actor.orgId,
+      conversationId,
+      sequenceNumber,
+      senderId: actor.userId,
+      text,
+      sentAt: now,
+    })
     .execute();
   await database
     .updateTable('conversation')

@@ -24,8 +24,15 @@ export const deliverNotificationsJob: Job<DeliveryBatch> = {
     }
 
     for (const time of new Set(deferralTimes.filter((deferralTime) => deferralTime !== undefined))) {
-      const notificationIds = deliveries.filter((_delivery, index) => deferralTimes[index] === time).map(({ id }) => id);
-      await context.jobQueue.enqueue(context.database, deliverNotificationsJob, { ...batch, notificationIds }, new Date(time));
+      const notificationIds = deliveries
+        .filter((_delivery, index) => deferralTimes[index] === time)
+        .map(({ id }) => id);
+      await context.jobQueue.enqueue(
+        context.database,
+        deliverNotificationsJob,
+        { ...batch, notificationIds },
+        new Date(time),
+      );
     }
   },
 };

@@ -77,6 +77,13 @@ export function notifyCommentAdded(context: ActorContext, comment: NewComment): 
   });
 }
 
-export async function removeCommentNotifications({ database }: ActorContext, docId: string, commentId: string): Promise<void> {
-  await database.deleteFrom('notification').where((eb) => eb.and({ targetId: docId, key: `comment:${commentId}` })).execute();
+export async function removeCommentNotifications(
+  { database }: ActorContext,
+  docId: string,
+  commentId: string,
+): Promise<void> {
+  await database
+    .deleteFrom('notification')
+    .where((eb) => eb.and({ targetId: docId, key: `comment:${commentId}` }))
+    .execute();
 }

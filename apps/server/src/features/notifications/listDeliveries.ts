@@ -30,14 +30,20 @@ export interface Delivery {
 }
 
 /** The notifications of the batch that are unread, unmuted, not yet pushed, and whose target the user can still open. */
-export async function listDeliveries(context: Context, { notificationIds, targetType }: DeliveryBatch): Promise<Delivery[]> {
+export async function listDeliveries(
+  context: Context,
+  { notificationIds, targetType }: DeliveryBatch,
+): Promise<Delivery[]> {
   const pendingNotifications = context.database
     .selectFrom('notification')
     .where(isAnyOf('notification.id', notificationIds))
     .where('readAt', 'is', null)
     .where('pushedAt', 'is', null);
   const recipients = await pendingNotifications.select('userId').execute();
-  const viewers = await listViewers(context, recipients.map((recipient) => recipient.userId));
+  const viewers = await listViewers(
+    context,
+    recipients.map((recipient) => recipient.userId),
+  );
   const { selectSubject } = NOTIFICATION_TARGETS[targetType];
   const accessChecks = viewers.map(
     (viewer) => sql<SqlBool>`(notification.user_id = ${viewer.userId} and (${selectSubject(viewer)}) is not null)`,

@@ -38,7 +38,11 @@ export const setPushToken: Handler<'setPushToken'> = async ({ database, actor, n
 
 /** Keeps a token that was registered again after `sentAt`, because the result says nothing about it. */
 export async function clearPushTokens({ database }: Context, sessionIds: string[], sentAt: Date): Promise<void> {
-  await database.deleteFrom('pushToken').where(isAnyOf('sessionId', sessionIds)).where('registeredAt', '<=', sentAt).execute();
+  await database
+    .deleteFrom('pushToken')
+    .where(isAnyOf('sessionId', sessionIds))
+    .where('registeredAt', '<=', sentAt)
+    .execute();
 }
 
 export async function scheduleReceiptCheck({ database, jobQueue, now }: Context, check: ReceiptCheck): Promise<void> {

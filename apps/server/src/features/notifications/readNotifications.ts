@@ -54,7 +54,10 @@ export async function countUnreadNotifications({ database, actor }: ActorContext
 }
 
 /** Marks the caller's notifications about `targetId`, or all of them when it is null. */
-export async function markNotificationsRead({ database, actor, now }: ActorContext, targetId: string | null): Promise<void> {
+export async function markNotificationsRead(
+  { database, actor, now }: ActorContext,
+  targetId: string | null,
+): Promise<void> {
   const { numUpdatedRows } = await database
     .updateTable('notification')
     .set({ readAt: now })

@@ -48,7 +48,11 @@ export async function sendPushes(context: Context, deliveries: Delivery[]): Prom
     }
   });
 
-  await database.updateTable('notification').set({ pushedAt: now }).where(isAnyOf('id', [...pushedIds])).execute();
+  await database
+    .updateTable('notification')
+    .set({ pushedAt: now })
+    .where(isAnyOf('id', [...pushedIds]))
+    .execute();
   await clearPushTokens(context, unregisteredSessionIds, now);
   await scheduleReceiptCheck(context, { sessionIdsByReceiptId, sentAt: now.toISOString() });
 
