@@ -1,5 +1,6 @@
 import type { ServerOptions } from '@childcare/server/createServer.ts';
 import { createDemoContext } from './demoContext.ts';
+import { seedAttendance } from './seedAttendance.ts';
 import { seedDocuments } from './seedDocuments.ts';
 import { seedEngagement } from './seedEngagement.ts';
 import { seedPeople } from './seedPeople.ts';
@@ -9,6 +10,7 @@ export async function seedDemo(options: ServerOptions): Promise<void> {
   const demo = await createDemoContext(options);
   try {
     await seedPeople(demo);
+    await seedAttendance(demo);
     await seedDocuments(demo);
     await seedEngagement(demo);
   } finally {

@@ -22,7 +22,7 @@ interface SchemaFormOptions<Values extends FieldValues> {
 
 export interface SchemaForm<Values extends FieldValues> extends Pick<
   UseFormReturn<Values>,
-  'control' | 'getValues' | 'setValue' | 'reset'
+  'control' | 'getValues' | 'setValue' | 'setError' | 'reset'
 > {
   submit(): void;
   isSubmitting: boolean;
@@ -52,6 +52,7 @@ export function useSchemaForm<Values extends FieldValues>(options: SchemaFormOpt
     control,
     getValues,
     setValue,
+    setError,
     reset,
     isSubmitting,
     isDirty,

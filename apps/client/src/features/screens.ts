@@ -1,4 +1,5 @@
 import { accountScreens } from './accounts/screens';
+import { attendanceScreens } from './attendance/screens';
 import { captureScreens } from './capture/screens';
 import { documentScreens } from './documents/screens';
 import { homeScreens } from './home/screens';
@@ -12,6 +13,7 @@ import { syncScreens } from './sync/screens';
 /** Every screen of a signed-in user. */
 export const screens = {
   ...accountScreens,
+  ...attendanceScreens,
   ...captureScreens,
   ...documentScreens,
   ...homeScreens,

@@ -6,6 +6,7 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Library from 'lucide-react-native/icons/library';
 import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
+import UserCheck from 'lucide-react-native/icons/user-check';
 import Users from 'lucide-react-native/icons/users';
 import type { Layout } from '../ui/layout';
 import type { Tone } from '../ui/tokens';
@@ -38,6 +39,14 @@ const SECTIONS: NavigationSection[] = [
     icon: Library,
     roles: STAFF_ROLES,
     layouts: ALL_LAYOUTS,
+  },
+  {
+    screenName: 'Attendance',
+    label: 'Attendance',
+    icon: UserCheck,
+    tone: 'blue',
+    roles: STAFF_ROLES,
+    layouts: ['tablet', 'computer'],
   },
   { screenName: 'People', label: 'People', icon: Users, tone: 'violet', roles: STAFF_ROLES, layouts: ['computer'] },
   {

@@ -8,6 +8,7 @@ import { useLayout } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { AttendanceCard } from '../attendance/AttendanceCard';
 import { ReviewQueueRow } from '../documents/ReviewQueueRow';
 import { useReviewQueue } from '../documents/useReviewQueue';
 import { RoomPicker } from '../rooms/RoomPicker';
@@ -57,6 +58,7 @@ export function HomeScreen(): ReactElement {
     <Screen title="Home" hasOwnHeader onRefresh={() => queryClient.invalidateQueries()}>
       <HomeHeader />
       {role === 'admin' && <SetUpChecklist />}
+      <AttendanceCard />
       <QuickActions />
       <RowGroup>
         <DraftsRow />

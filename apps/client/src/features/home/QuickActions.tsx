@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Camera from 'lucide-react-native/icons/camera';
 import PenLine from 'lucide-react-native/icons/pen-line';
+import UserCheck from 'lucide-react-native/icons/user-check';
 import type { ReactElement } from 'react';
 import type { ScreenTarget } from '../../navigation/screenParams';
 import { useNavigator } from '../../navigation/useNavigator';
@@ -13,6 +14,7 @@ import { Touchable } from '../../ui/Touchable';
 const ACTIONS: { label: string; icon: LucideIcon; tone: Tone; target: ScreenTarget }[] = [
   { label: 'Capture', icon: Camera, tone: 'green', target: ['Capture'] },
   { label: 'New document', icon: PenLine, tone: 'violet', target: ['Editor'] },
+  { label: 'Attendance', icon: UserCheck, tone: 'blue', target: ['Attendance'] },
 ];
 
 export function QuickActions(): ReactElement {

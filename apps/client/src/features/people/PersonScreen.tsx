@@ -4,7 +4,6 @@ import Mail from 'lucide-react-native/icons/mail';
 import Phone from 'lucide-react-native/icons/phone';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactElement } from 'react';
-import { Linking } from 'react-native';
 import { QueryBoundary } from '../../api/QueryBoundary';
 import { useRouteMutation } from '../../api/useRouteMutation';
 import { useRouteQuery } from '../../api/useRouteQuery';
@@ -19,6 +18,7 @@ import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { useRoomOptions } from '../rooms/useRoomOptions';
 import { ArchiveButton } from './ArchiveButton';
+import { callPhoneNumber } from './callPhoneNumber';
 import { PEOPLE_ROUTE_NAMES } from './peopleRouteNames';
 import { ProfileHeader } from './ProfileHeader';
 
@@ -58,7 +58,7 @@ function PersonProfile({ person }: { person: Person }): ReactElement {
             subtitle="Phone"
             icon={Phone}
             tone="blue"
-            onPress={() => void Linking.openURL(`tel:${person.phone.replace(/[^\d+]/g, '')}`)}
+            onPress={() => callPhoneNumber(person.phone)}
           />
         )}
         {isAdmin && !person.hasJoined && !person.archived && (

@@ -17,6 +17,7 @@ import { SearchField, useDebouncedValue } from '../../ui/SearchField';
 import { CardsSkeleton } from '../../ui/Skeleton';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { WardDayCards } from '../attendance/WardDayCards';
 import { getServiceName } from '../rooms/serviceDetails';
 import { TimelineCard } from './TimelineCard';
 import { createTimelineRows, type TimelineRow } from './timelineRows';
@@ -52,10 +53,15 @@ function TimelineList({ childId, search }: { childId: string | undefined; search
       renderItem={renderRow}
       skeleton={<CardsSkeleton />}
       ListHeaderComponent={
-        rows[0]?.kind === 'day' && search === undefined ? (
-          <Text color="textSecondary" style={styles.dayHeading}>
-            Nothing new yet today.
-          </Text>
+        search === undefined ? (
+          <>
+            <WardDayCards wards={wards} />
+            {rows[0]?.kind === 'day' && (
+              <Text color="textSecondary" style={styles.dayHeading}>
+                Nothing new yet today.
+              </Text>
+            )}
+          </>
         ) : null
       }
       emptyState={

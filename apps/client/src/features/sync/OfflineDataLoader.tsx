@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { usePagedRouteQuery, useRouteQuery } from '../../api/useRouteQuery';
 import { useProfile } from '../../app/contexts';
+import { AttendanceLoader } from '../attendance/AttendanceLoader';
 import { useRoomSelection } from '../rooms/useRoomSelection';
 
 const MAX_OFFLINE_ROOM_COUNT = 8;
@@ -28,6 +29,9 @@ export function OfflineDataLoader(): ReactElement {
     <>
       {roomIds.map((roomId) => (
         <RoomDataLoader key={roomId} roomId={roomId} />
+      ))}
+      {[...new Set([...roomIds, ...selectedRooms.map((room) => room.id)])].map((roomId) => (
+        <AttendanceLoader key={roomId} roomId={roomId} />
       ))}
     </>
   );
