@@ -1,9 +1,21 @@
+import { createPng } from '@childcare/test-support/factories/media.ts';
 import { buildChildInput } from '@childcare/test-support/factories/people.ts';
 
 const INVITEE = { name: 'Jo Singh', email: 'jo@example.com', phone: '' };
 const OTHER_STAFF = ['otherOrganisationAdmin', 'otherRoomEducator'];
+const createPhotoSubject = ({ ownChild }) => ({ subjectType: 'child', subjectId: ownChild.id });
 
 export default {
+  moveChildren: { caller: 'admin', createInput: ({ ownChild, room }) => ({ roomId: room.id, childIds: [ownChild.id] }) },
+  setProfilePhoto: { caller: 'admin', createInput: createPhotoSubject, createBody: () => createPng() },
+  removeProfilePhoto: { caller: 'admin', createInput: createPhotoSubject },
+  getProfilePhoto: {
+    caller: 'parent',
+    async createInput(fixture, server) {
+      await server.upload(fixture.admin, 'setProfilePhoto', createPhotoSubject(fixture), createPng());
+      return { photoId: (await server.createApiClient(fixture.admin).getChild({ childId: fixture.ownChild.id })).child.photoId };
+    },
+  },
   listRoomChildren: { caller: 'educator', createInput: ({ room }) => ({ roomId: room.id }) },
   listChildren: { caller: 'educator', createInput: () => ({}), permittedOutsiders: OTHER_STAFF },
   getChild: { caller: 'educator', createInput: ({ ownChild }) => ({ childId: ownChild.id }) },

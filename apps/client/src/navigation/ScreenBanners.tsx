@@ -8,7 +8,7 @@ import { BannerSpacingContext } from '../ui/Banner';
 export function ScreenBanners({ isTab, hidesSyncBanner }: { isTab: boolean; hidesSyncBanner?: boolean }): ReactElement {
   return (
     <BannerSpacingContext value={8}>
-      <SubscriptionBanner />
+      <SubscriptionBanner isTab={isTab} />
       {!hidesSyncBanner && <SyncBanner />}
       {isTab && <PhotoConsentBanner />}
     </BannerSpacingContext>

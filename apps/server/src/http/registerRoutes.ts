@@ -43,7 +43,7 @@ async function handleRequest(
   const input = parseInput(route, request);
   const actorContext = { ...context, actor };
   // An upload opens its own transaction once the bytes have arrived, so a slow client holds no connection.
-  if (route.method === 'GET' || route.isUpload) {
+  if (route.method === 'GET' || route.isUpload || route.ownsTransaction) {
     return handler(actorContext, input, exchange);
   }
   return runWrite(actorContext, request.headers[MUTATION_ID_HEADER], (writeContext) =>

@@ -21,6 +21,8 @@ export interface Route {
   output: Schema | 'file';
   /** The request body is a stream of bytes instead of JSON. */
   isUpload?: true;
+  /** The handler opens its own transaction, so that a refusal can still store something. It takes no mutationId. */
+  ownsTransaction?: true;
   /** The route works in every subscription state. */
   ignoresSubscription?: true;
 }

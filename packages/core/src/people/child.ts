@@ -1,5 +1,5 @@
 import { array, number, object, type InferType } from 'yup';
-import { booleanField, dateField, enumField, idField, requiredTextField, textField } from '../api/fields.ts';
+import { booleanField, dateField, enumField, idField, idListField, requiredTextField, textField } from '../api/fields.ts';
 
 /** Ordered from the strictest to the most permissive. */
 export const PHOTO_CONSENTS = ['none', 'own_family', 'group'] as const;
@@ -23,6 +23,7 @@ export const childSchema = childDetailsSchema.shape({
   id: idField(),
   effectivePhotoConsent: enumField(PHOTO_CONSENTS),
   archived: booleanField(),
+  photoId: idField().nullable(),
 });
 
 export type ChildDetails = InferType<typeof childDetailsSchema>;
@@ -54,3 +55,5 @@ export const WEEKDAY_LABELS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
 export function formatBookedWeekdays(bookedWeekdays: number[]): string {
   return WEEKDAY_LABELS.filter((_label, index) => bookedWeekdays.includes(index + 1)).join(', ') || 'No regular days';
 }
+
+export const roomMoveSchema = object({ roomId: idField('Choose a room'), childIds: idListField(200).min(1, 'Choose at least one child') });

@@ -33,6 +33,7 @@ export const personSchema = object({
   phone: stringField(),
   hasJoined: booleanField(),
   archived: booleanField(),
+  photoId: idField().nullable(),
   roomIds: listField(idField()),
   /** A parent's children, among those that the caller may see. */
   children: listField(object({ id: idField(), name: stringField() })),

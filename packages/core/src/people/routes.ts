@@ -8,9 +8,10 @@ import {
   idListField,
   listField,
   pageField,
+stringField,
 } from '../api/fields.ts';
-import { ADMIN_ROLES, PARENT_ROLES, STAFF_ROLES, type RouteTable } from '../api/route.ts';
-import { childDetailsSchema, childSchema, PHOTO_CONSENTS } from './child.ts';
+import { ADMIN_ROLES, PARENT_ROLES, ROLES, STAFF_ROLES, type RouteTable } from '../api/route.ts';
+import { childDetailsSchema, childSchema, PHOTO_CONSENTS, roomMoveSchema } from './child.ts';
 import {
   contactDetailsSchema,
   guardianInviteSchema,
@@ -25,8 +26,10 @@ const peopleFilterSchema = object({
   search: string().max(100).optional(),
   roomId: idField().optional(),
   archived: boolean().optional(),
+  direction: enumField(['asc', 'desc']).optional(),
   cursor: cursorField(),
 });
+const photoSubjectSchema = object({ subjectType: enumField(['child', 'person']), subjectId: idField() });
 
 export const peopleRoutes = {
   listRoomChildren: {
@@ -38,11 +41,11 @@ export const peopleRoutes = {
     output: object({ children: listField(childSchema) }),
   },
   listChildren: {
-    summary: 'Search the children that the caller may see, by first name',
+    summary: 'Search the children that the caller may see',
     method: 'GET',
     path: '/children',
     roles: STAFF_ROLES,
-    input: peopleFilterSchema,
+    input: peopleFilterSchema.shape({ sort: enumField(['firstName', 'lastName', 'birthDate']).optional() }),
     output: pageField(childSchema),
   },
   getChild: {
@@ -61,6 +64,14 @@ export const peopleRoutes = {
     input: childDetailsSchema.concat(childIdSchema),
     output: emptySchema,
   },
+  moveChildren: {
+    summary: 'Move children to a room', method: 'POST', path: '/rooms/:roomId/children', roles: ADMIN_ROLES, input: roomMoveSchema, output: emptySchema },
+  setProfilePhoto: {
+    summary: 'Upload the profile photo of a child or a person', method: 'PUT', path: '/profile-photos/:subjectType/:subjectId', roles: ADMIN_ROLES, isUpload: true, input: photoSubjectSchema, output: emptySchema },
+  removeProfilePhoto: {
+    summary: 'Remove the profile photo of a child or a person', method: 'DELETE', path: '/profile-photos/:subjectType/:subjectId', roles: ADMIN_ROLES, ignoresSubscription: true, input: photoSubjectSchema, output: emptySchema },
+  getProfilePhoto: {
+    summary: 'Get a profile photo as a data URI', method: 'GET', path: '/profile-photos/:photoId', roles: ROLES, input: object({ photoId: idField() }), output: object({ dataUri: stringField() }) },
   setChildArchived: {
     summary: 'Archive or restore a child',
     method: 'PUT',

@@ -36,7 +36,7 @@ function ChildProfile({ child, guardians }: RouteOutput<'getChild'>): ReactEleme
       <ProfileHeader
         name={getFullName(child)}
         subtitle={`${formatAge(child.birthDate, today)} · ${getRoomNames(profile, [child.roomId])}`}
-        isArchived={child.archived}
+        isArchived={child.archived} subject={{ subjectType: 'child', subjectId: child.id }} photoId={child.photoId}
       />
       {child.alertText !== '' && <Banner icon={TriangleAlert} tone="red" message={child.alertText} />}
       <RowGroup>

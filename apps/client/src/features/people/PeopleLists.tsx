@@ -59,7 +59,7 @@ export function ChildList({ filter }: { filter: Filter }): ReactElement {
       renderItem={({ item: child, index }) => (
         <GroupedRow isFirst={index === 0} isLast={index === children.length - 1}>
           <PeopleRow
-            name={getFullName(child)}
+            name={getFullName(child)} photoId={child.photoId}
             details={[getRoomNames(profile, [child.roomId]), formatAge(child.birthDate, today)]}
             wideDetail={PHOTO_CONSENT_LABELS[child.effectivePhotoConsent]}
             badge={child.alertText !== '' && <Badge label="Alert" tone="red" />}
@@ -94,7 +94,7 @@ export function PersonList({ group, filter }: { group: 'staff' | 'parents'; filt
       renderItem={({ item: person, index }) => (
         <GroupedRow isFirst={index === 0} isLast={index === people.length - 1}>
           <PeopleRow
-            name={person.name}
+            name={person.name} photoId={person.photoId}
             details={[describePerson(profile, person)]}
             wideDetail={person.email}
             badge={!person.hasJoined && <Badge label="Invited" tone="amber" />}

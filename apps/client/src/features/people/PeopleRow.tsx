@@ -1,12 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Avatar } from '../../ui/Avatar';
 import { useLayout } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
 import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { ProfileAvatar } from './ProfileAvatar';
 
 interface Props {
   name: string;
+  photoId: string | null;
   details: string[];
   /** An extra column that only computers have space for. */
   wideDetail: string;
@@ -15,13 +16,13 @@ interface Props {
 }
 
 /** A two-line row on phones and tablets, and a table row on computers. */
-export function PeopleRow({ name, details, wideDetail, badge, onPress }: Props): ReactElement {
+export function PeopleRow({ name, photoId, details, wideDetail, badge, onPress }: Props): ReactElement {
   if (useLayout() !== 'computer') {
     return (
       <ListRow
         title={name}
         subtitle={details.join(' · ')}
-        leading={<Avatar name={name} size={44} />}
+        leading={<ProfileAvatar photoId={photoId} name={name} size={44} />}
         trailing={badge || undefined}
         onPress={onPress}
       />
@@ -37,5 +38,5 @@ export function PeopleRow({ name, details, wideDetail, badge, onPress }: Props):
       <Row style={{ width: 80, justifyContent: 'flex-end' }}>{badge}</Row>
     </Row>
   );
-  return <ListRow title={name} leading={<Avatar name={name} size={34} />} trailing={columns} onPress={onPress} />;
+  return <ListRow title={name} leading={<ProfileAvatar photoId={photoId} name={name} size={34} />} trailing={columns} onPress={onPress} />;
 }

@@ -1,3 +1,4 @@
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useProfile } from '../../app/contexts';
@@ -18,6 +19,16 @@ const GROUPS = [
   { value: 'staff', label: 'Educators' },
 ] as const;
 
+const ORDERS = {
+  ascending: { label: 'A to Z', sort: undefined, direction: undefined },
+  descending: { label: 'Z to A', sort: undefined, direction: 'desc' },
+  lastName: { label: 'By last name', sort: 'lastName', direction: undefined },
+  oldest: { label: 'Oldest first', sort: 'birthDate', direction: undefined },
+  youngest: { label: 'Youngest first', sort: 'birthDate', direction: 'desc' },
+} as const;
+
+type OrderName = keyof typeof ORDERS;
+
 export function PeopleScreen(): ReactElement {
   const isAdmin = useProfile().role === 'admin';
   const navigator = useNavigator();
@@ -27,7 +38,11 @@ export function PeopleScreen(): ReactElement {
   const [searchText, setSearchText] = useState('');
   const [roomId, setRoomId] = useState<string>();
   const [archived, setArchived] = useState(false);
-  const filter = { search: useDebouncedValue(searchText.trim()) || undefined, roomId, archived };
+  const [chosenOrderName, setChosenOrderName] = useState<OrderName>('ascending');
+  const orderNames = (Object.keys(ORDERS) as OrderName[]).filter((name) => group === 'children' || !ORDERS[name].sort);
+  const orderName = orderNames.includes(chosenOrderName) ? chosenOrderName : 'ascending';
+  const { sort, direction } = ORDERS[orderName];
+  const filter = { sort, direction, search: useDebouncedValue(searchText.trim()) || undefined, roomId, archived };
 
   const addButton =
     group === 'staff' ? (
@@ -38,12 +53,8 @@ export function PeopleScreen(): ReactElement {
         onPress={() => navigator.open('InviteStaff')}
       />
     ) : (
-      <IconButton
-        icon={Plus}
-        variant="primary"
-        label="Add a child"
-        onPress={() => navigator.open('ChildForm', { roomId })}
-      />
+<>{roomOptions.length > 1 && <IconButton icon={ArrowLeftRight} label="Move children" onPress={() => navigator.open('MoveChildren')} />}
+      <IconButton icon={Plus} variant="primary" label="Add a child" onPress={() => navigator.open('ChildForm', { roomId })} /></>
     );
 
   return (
@@ -63,6 +74,7 @@ export function PeopleScreen(): ReactElement {
               onChange={setRoomId}
             />
           )}
+          <SelectChip label="Sort" options={orderNames.map((value) => ({ value, label: ORDERS[value].label }))} value={orderName} onChange={setChosenOrderName} />
           {isAdmin && <Chip label="Archived" isSelected={archived} onPress={() => setArchived(!archived)} />}
         </ChipScroller>
       </Column>

@@ -49,7 +49,7 @@ function PersonProfile({ person }: { person: Person }): ReactElement {
 
   return (
     <>
-      <ProfileHeader name={person.name} subtitle={ROLE_LABELS[person.role]} isArchived={person.archived} />
+      <ProfileHeader name={person.name} subtitle={ROLE_LABELS[person.role]} isArchived={person.archived} subject={{ subjectType: 'person', subjectId: userId }} photoId={person.photoId} />
       <RowGroup>
         <ListRow title={person.email} subtitle="E-mail" icon={Mail} tone="violet" />
         {person.phone !== '' && (

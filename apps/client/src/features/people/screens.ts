@@ -4,6 +4,7 @@ import { ChildFormScreen } from './ChildFormScreen';
 import { ChildScreen } from './ChildScreen';
 import { InviteGuardianScreen } from './InviteGuardianScreen';
 import { InviteStaffScreen } from './InviteStaffScreen';
+import { MoveChildrenScreen } from './MoveChildrenScreen';
 import { PeopleScreen } from './PeopleScreen';
 import { PersonFormScreen } from './PersonFormScreen';
 import { PersonScreen } from './PersonScreen';
@@ -15,6 +16,7 @@ export const peopleScreens = {
   ChildForm: { component: ChildFormScreen, path: 'child-details', roles: ADMIN_ROLES },
   InviteGuardian: { component: InviteGuardianScreen, path: 'children/:childId/invite', roles: ADMIN_ROLES },
   InviteStaff: { component: InviteStaffScreen, path: 'invite-staff', roles: ADMIN_ROLES },
+  MoveChildren: { component: MoveChildrenScreen, path: 'move-children', roles: ADMIN_ROLES },
   Person: { component: PersonScreen, path: 'people/:userId', roles: STAFF_ROLES },
   PersonForm: { component: PersonFormScreen, path: 'people/:userId/edit', roles: ADMIN_ROLES },
   PhotoConsent: { component: PhotoConsentScreen, path: 'photo-consent', roles: PARENT_ROLES },

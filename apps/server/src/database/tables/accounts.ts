@@ -10,6 +10,8 @@ export interface AccountTables {
     subscriptionStatus: SubscriptionStatus;
     subscriptionRenewsAt: Date;
     subscriptionLapsedAt: Date | null;
+    subscriptionChangedAt: Date | null;
+    billingReference: string | null;
     createdAt: Date;
   };
   account: { id: string; email: string; passwordHash: string | null };

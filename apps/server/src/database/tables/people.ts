@@ -20,6 +20,7 @@ export interface PeopleTables {
     notes: Generated<string>;
     archived: Generated<boolean>;
   };
+  profilePhoto: { id: string; orgId: string; childId: string | null; userId: string | null; jpeg: Buffer };
   guardianship: {
     orgId: string;
     parentId: string;

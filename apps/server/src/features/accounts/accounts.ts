@@ -46,8 +46,8 @@ export async function checkPassword(passwordHash: string | null | undefined, pas
   return verify(passwordHash, password.normalize());
 }
 
-/** Also ends the account's sessions, because the old password may be known to someone else. */
-export async function setPassword(context: Context, accountId: string, password: string): Promise<void> {
+/** Also ends the account's sessions but `keptSessionId`, because the old password may be known to someone else. */
+export async function setPassword(context: Context, accountId: string, password: string, keptSessionId: string | null = null): Promise<void> {
   const { database } = context;
   const { email } = await database
     .updateTable('account')
@@ -57,6 +57,7 @@ export async function setPassword(context: Context, accountId: string, password:
     .executeTakeFirstOrThrow();
   await database
     .deleteFrom('session')
+    .where('id', 'is distinct from', keptSessionId)
     .where('userId', 'in', database.selectFrom('appUser').select('id').where('accountId', '=', accountId))
     .execute();
   await resetAttempts(context, 'password', email);

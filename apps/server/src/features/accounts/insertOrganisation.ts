@@ -1,9 +1,10 @@
 import type { SignUpDetails } from '@childcare/core/accounts/session.ts';
-import { TRIAL_DAY_COUNT } from '@childcare/core/subscription/subscriptionAccess.ts';
+import { TRIAL_DAY_COUNT, TRIAL_WARNING_DAY_COUNT } from '@childcare/core/subscription/subscriptionAccess.ts';
 import { addDays } from 'date-fns/addDays';
 import { randomUUID } from 'node:crypto';
 import type { Context } from '../../context.ts';
 import { installBundledFrameworks } from '../frameworks/installBundledFrameworks.ts';
+import { warnOfTrialEndJob } from '../subscription/warnOfTrialEnd.ts';
 import { installBuiltInTemplates } from '../templates/installBuiltInTemplates.ts';
 import { setPassword, upsertAccount } from './accounts.ts';
 
@@ -36,6 +37,7 @@ export async function insertOrganisation(
       .values({ id: randomUUID(), orgId, serviceId, name: 'Family day care', capacity: FAMILY_DAY_CARE_CAPACITY })
       .execute();
   }
+  await context.jobQueue.enqueue(database, warnOfTrialEndJob, { orgId }, addDays(now, TRIAL_DAY_COUNT - TRIAL_WARNING_DAY_COUNT));
   await installBundledFrameworks(database, orgId);
   await installBuiltInTemplates(database, orgId);
 

@@ -33,7 +33,7 @@ function fitInside(image: Sharp, maxSide: number): Sharp {
 }
 
 /** Upright sRGB pixels on white. Nothing but pixels reaches the outputs, so they hold no metadata. */
-async function decodePhoto(uploadPath: string): Promise<Sharp> {
+export async function decodePhoto(uploadPath: string): Promise<Sharp> {
   const { format, autoOrient: size } = await sharp(uploadPath, { limitInputPixels: false })
     .metadata()
     .catch(throwUnreadable);

@@ -83,3 +83,12 @@ test('pages 45 children of the same name without a repeat or a gap', async () =>
 
   expect(listedIds).toEqual(children.map(({ id }) => id).toSorted());
 });
+
+test('sorts children from the youngest', async () => {
+  const { educator, room } = await createTwoFamilies(server);
+  await createChild(server, { room, firstName: 'Zara', birthDate: '2025-01-01' });
+
+  const { items } = await server.createApiClient(educator).listChildren({ sort: 'birthDate', direction: 'desc' });
+
+  expect(items[0].firstName).toBe('Zara');
+});

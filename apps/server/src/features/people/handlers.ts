@@ -1,9 +1,10 @@
 import type { peopleRoutes } from '@childcare/core/people/routes.ts';
 import type { Handlers } from '../../http/handler.ts';
 import { inviteGuardian, inviteStaff, resendInvite } from './invitePeople.ts';
+import { getProfilePhoto, removeProfilePhoto, setProfilePhoto } from './profilePhotos.ts';
 import { getChild, listChildren, listRoomChildren } from './readChildren.ts';
 import { getPerson, listPeople } from './readPeople.ts';
-import { saveChild, setChildArchived, setPhotoConsent } from './writeChildren.ts';
+import { moveChildren, saveChild, setChildArchived, setPhotoConsent } from './writeChildren.ts';
 import {
   removeGuardian,
   setEducatorRooms,
@@ -15,12 +16,15 @@ import {
 export const peopleHandlers: Handlers<typeof peopleRoutes> = {
   getChild,
   getPerson,
+  getProfilePhoto,
   inviteGuardian,
   inviteStaff,
   listChildren,
   listPeople,
   listRoomChildren,
+  moveChildren,
   removeGuardian,
+  removeProfilePhoto,
   resendInvite,
   saveChild,
   setChildArchived,
@@ -28,5 +32,6 @@ export const peopleHandlers: Handlers<typeof peopleRoutes> = {
   setGuardianRestricted,
   setPersonArchived,
   setPhotoConsent,
+  setProfilePhoto,
   updatePerson,
 };

@@ -1,10 +1,5 @@
-import { idField, stringField } from '@childcare/core/api/fields.ts';
 import { sql, type Expression, type SqlBool } from 'kysely';
-import { object } from 'yup';
 import type { Predicate } from '../../access/predicate.ts';
-import { decodeCursor } from '../../database/paging.ts';
-
-const sortKeySchema = object({ name: stringField(), id: idField() });
 
 /** Whether `text` contains every word of `search`, ignoring case and accents. */
 export function containsWords(text: Expression<string>, search = ''): Predicate {
@@ -14,7 +9,3 @@ export function containsWords(text: Expression<string>, search = ''): Predicate 
   )`;
 }
 
-export function isAfterNameCursor(nameColumn: string, cursor: string | undefined): Predicate {
-  const sortKey = decodeCursor(cursor, sortKeySchema);
-  return sortKey ? sql<SqlBool>`(${sql.ref(nameColumn)}, id) > (${sortKey.name}, ${sortKey.id})` : sql<SqlBool>`true`;
-}

@@ -3,40 +3,36 @@ import { sql, type SelectQueryBuilder } from 'kysely';
 import { effectivePhotoConsent, isChildVisible, requireChildren } from '../../access/children.ts';
 import { requireRoom } from '../../access/rooms.ts';
 import type { Tables } from '../../database/database.ts';
-import { createPage, PAGE_SIZE } from '../../database/paging.ts';
 import type { ActorContext, Handler } from '../../http/handler.ts';
-import { containsWords, isAfterNameCursor } from './nameSearch.ts';
+import { containsWords } from './nameSearch.ts';
+import { getOrderedPage } from './peopleOrder.ts';
 
 function selectVisibleChildren({ database, actor }: ActorContext): SelectQueryBuilder<Tables, 'child', Child> {
   return database
     .selectFrom('child')
     .select(['id', 'roomId', 'firstName', 'lastName', 'preferredName', 'birthDate', 'photoConsent'])
     .select(['bookedWeekdays', 'alertText', 'notes', 'archived', effectivePhotoConsent.as('effectivePhotoConsent')])
-    .where(isChildVisible(actor))
-    .orderBy('firstName')
-    .orderBy('id');
+    .select(sql<string | null>`(select id from profile_photo where child_id = child.id)`.as('photoId'))
+    .where(isChildVisible(actor));
 }
 
 export const listRoomChildren: Handler<'listRoomChildren'> = async (context, { roomId }) => {
   await requireRoom(context, roomId);
   return {
-    children: await selectVisibleChildren(context).where('roomId', '=', roomId).where('archived', '=', false).execute(),
+    children: await selectVisibleChildren(context).where('roomId', '=', roomId).where('archived', '=', false).orderBy('firstName').orderBy('id').execute(),
   };
 };
 
-export const listChildren: Handler<'listChildren'> = async (context, { search, roomId, archived = false, cursor }) => {
+export const listChildren: Handler<'listChildren'> = async (context, { search, roomId, archived = false, sort = 'firstName', direction, cursor }) => {
   let query = selectVisibleChildren(context);
   if (roomId !== undefined) {
     await requireRoom(context, roomId);
     query = query.where('roomId', '=', roomId);
   }
-  const rows = await query
+  const matchingChildren = query
     .where('archived', '=', archived)
-    .where(containsWords(sql`concat_ws(' ', first_name, preferred_name, last_name)`, search))
-    .where(isAfterNameCursor('firstName', cursor))
-    .limit(PAGE_SIZE + 1)
-    .execute();
-  return createPage(rows, ({ firstName, id }) => ({ name: firstName, id }));
+    .where(containsWords(sql`concat_ws(' ', first_name, preferred_name, last_name)`, search));
+  return getOrderedPage(matchingChildren, { column: sort, direction, cursor });
 };
 
 export const getChild: Handler<'getChild'> = async (context, { childId }) => {

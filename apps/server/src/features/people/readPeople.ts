@@ -6,9 +6,9 @@ import { isChildVisible } from '../../access/children.ts';
 import { isPersonInRooms, isPersonVisible, requirePerson } from '../../access/people.ts';
 import { requireRoom } from '../../access/rooms.ts';
 import type { Tables } from '../../database/database.ts';
-import { createPage, PAGE_SIZE } from '../../database/paging.ts';
 import type { ActorContext, Handler } from '../../http/handler.ts';
-import { containsWords, isAfterNameCursor } from './nameSearch.ts';
+import { containsWords } from './nameSearch.ts';
+import { getOrderedPage } from './peopleOrder.ts';
 
 function selectVisiblePeople({ database, actor }: ActorContext): SelectQueryBuilder<Tables, 'appUser', Person> {
   return database
@@ -16,6 +16,7 @@ function selectVisiblePeople({ database, actor }: ActorContext): SelectQueryBuil
     .select(['id', 'role', 'name', 'phone', 'archived'])
     .select((eb) => [
       sql<string>`(select email from account where account.id = app_user.account_id)`.as('email'),
+      sql<string | null>`(select id from profile_photo where user_id = app_user.id)`.as('photoId'),
       sql<boolean>`joined_at is not null`.as('hasJoined'),
       sql<string[]>`array(select room_id from educator_room where educator_id = app_user.id)`.as('roomIds'),
       jsonArrayFrom(
@@ -34,23 +35,18 @@ function selectVisiblePeople({ database, actor }: ActorContext): SelectQueryBuil
 
 export const listPeople: Handler<'listPeople'> = async (
   context,
-  { group, search, roomId, archived = false, cursor },
+  { group, search, roomId, archived = false, direction, cursor },
 ) => {
   let query = selectVisiblePeople(context);
   if (roomId !== undefined) {
     await requireRoom(context, roomId);
     query = query.where(isPersonInRooms([roomId]));
   }
-  const rows = await query
+  const matchingPeople = query
     .where('role', 'in', group === 'staff' ? STAFF_ROLES : ['parent'])
     .where('archived', '=', archived)
-    .where(containsWords(sql.ref('name'), search))
-    .where(isAfterNameCursor('name', cursor))
-    .orderBy('name')
-    .orderBy('id')
-    .limit(PAGE_SIZE + 1)
-    .execute();
-  return createPage(rows, ({ name, id }) => ({ name, id }));
+    .where(containsWords(sql.ref('name'), search));
+  return getOrderedPage(matchingPeople, { column: 'name', direction, cursor });
 };
 
 export const getPerson: Handler<'getPerson'> = async (context, { userId }) => {

@@ -1,4 +1,6 @@
 import { requireChildren } from '../../access/children.ts';
+import { isAnyOf } from '../../access/predicate.ts';
+import { requireRoom } from '../../access/rooms.ts';
 import { requireSubscription } from '../../access/routePolicy.ts';
 import { ForbiddenError, NotFoundError } from '../../http/errors.ts';
 import type { Handler } from '../../http/handler.ts';
@@ -57,5 +59,15 @@ export const setPhotoConsent: Handler<'setPhotoConsent'> = async (context, { chi
     .returning('childId')
     .executeTakeFirstOrThrow(() => new ForbiddenError(`the caller is a restricted guardian of childId ${childId}`));
   await recordAuditEvent(context, 'consent.changed', childId, { photoConsent });
+  return {};
+};
+
+export const moveChildren: Handler<'moveChildren'> = async (context, { roomId, childIds }) => {
+  await requireRoom(context, roomId);
+  await requireChildren(context, childIds);
+  await context.database.updateTable('child').set({ roomId }).where(isAnyOf('id', childIds)).execute();
+  for (const childId of childIds) {
+    await recordAuditEvent(context, 'child.moved', childId, { roomId });
+  }
   return {};
 };

@@ -1,6 +1,7 @@
 import { requireChildren } from '../../access/children.ts';
 import { requirePerson } from '../../access/people.ts';
 import { requireSubscription } from '../../access/routePolicy.ts';
+import type { Database } from '../../database/database.ts';
 import { ConflictError, InvalidInputError } from '../../http/errors.ts';
 import type { ActorContext, Handler } from '../../http/handler.ts';
 import { recordAuditEvent } from '../audit/recordAuditEvent.ts';
@@ -20,11 +21,11 @@ export async function insertEducatorRooms(
 }
 
 /** Locks the admins' rows, so that two admins cannot archive each other at once. */
-async function requireAnotherAdmin({ database, actor }: ActorContext, userId: string): Promise<void> {
+export async function requireAnotherAdmin(database: Database, { orgId, userId }: { orgId: string; userId: string }): Promise<void> {
   const admins = await database
     .selectFrom('appUser')
     .select('id')
-    .where((eb) => eb.and({ orgId: actor.orgId, role: 'admin', archived: false }))
+    .where((eb) => eb.and({ orgId, role: 'admin', archived: false }))
     .where('joinedAt', 'is not', null)
     .orderBy('id')
     .forNoKeyUpdate()
@@ -61,7 +62,7 @@ export const setPersonArchived: Handler<'setPersonArchived'> = async (context, {
   const { database } = context;
   await requirePerson(context, userId);
   if (archived) {
-    await requireAnotherAdmin(context, userId);
+    await requireAnotherAdmin(database, { orgId: context.actor.orgId, userId });
     await database.deleteFrom('session').where('userId', '=', userId).execute();
     await database.deleteFrom('invite').where('userId', '=', userId).execute();
   } else {
