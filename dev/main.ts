@@ -12,6 +12,7 @@ import { systemClock } from 'pg-boss';
 import { checkDatabaseExists, getDatabaseUrl, runOnDatabaseServer } from './databaseServer.ts';
 import { DEMO_LOGINS, DEMO_PASSWORD } from './demo/demoPeople.ts';
 import { seedDemo } from './demo/seedDemo.ts';
+import { createFakeBilling } from './fakeBilling.ts';
 import { createFakePushSender } from './fakePushSender.ts';
 import { startSmtpInbox } from './smtpInbox.ts';
 
@@ -57,6 +58,7 @@ async function prepareDatabase(): Promise<DevState> {
 const state = await prepareDatabase();
 const inbox = await startSmtpInbox(({ to, subject, text }) => console.log(`\n── E-mail to ${to}: ${subject}\n${text}`));
 const databaseUrl = getDatabaseUrl(state.databaseName);
+const billingProvider = createFakeBilling(systemClock);
 const options: ServerOptions = {
   database: createDatabase(databaseUrl),
   databaseUrl,
@@ -64,6 +66,7 @@ const options: ServerOptions = {
   mailer: createSmtpMailer(inbox.smtpUrl, 'Childcare Documentation <no-reply@example.com>'),
   mediaStorage: createDiskMediaStorage(path.join(DATA_DIRECTORY, 'media')),
   pushSender: createFakePushSender(({ title, body }) => console.log(`\n── Push from ${title}: ${body}`)),
+  billingProvider,
   settings: {
     signingSecret: state.signingSecret,
     webAppUrl: `http://localhost:${EXPO_PORT}/app`,
@@ -78,7 +81,9 @@ if (!state.isSeeded) {
   await writeState({ ...state, isSeeded: true });
 }
 
-const { app } = await createServer(options);
+const server = await createServer(options);
+const { app } = server;
+billingProvider.attach(server);
 // All interfaces, so that a phone on the same network can reach the API.
 await app.listen({ host: '0.0.0.0', port: API_PORT });
 

@@ -13,6 +13,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { TestClock } from 'pg-boss';
+import { createFakeBilling } from '../../dev/fakeBilling.ts';
 import { createFakePushSender } from '../../dev/fakePushSender.ts';
 import { startSmtpInbox } from '../../dev/smtpInbox.ts';
 import { TEST_PASSWORD } from './factories/people.ts';
@@ -34,6 +35,7 @@ export async function startTestServer({ clock = new TestClock(Date.now()), ...se
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'childcare-media-'));
   const mails = [];
   const inbox = await startSmtpInbox((mail) => mails.push(mail));
+  const billingProvider = createFakeBilling(clock);
   const options = {
     database,
     databaseUrl,
@@ -41,6 +43,7 @@ export async function startTestServer({ clock = new TestClock(Date.now()), ...se
     mailer: createSmtpMailer(inbox.smtpUrl, 'service@example.com'),
     mediaStorage: createDiskMediaStorage(mediaDirectory),
     pushSender: createFakePushSender(),
+    billingProvider,
     settings: {
       signingSecret: randomUUID(),
       webAppUrl: 'http://localhost/app',
@@ -50,6 +53,7 @@ export async function startTestServer({ clock = new TestClock(Date.now()), ...se
     ...serverOptions,
   };
   const { app, dependencies } = await createServer(options);
+  billingProvider.attach({ app, dependencies });
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
   const secondaryApps = [];
   const sessionsByUserId = new Map();
@@ -84,6 +88,7 @@ export async function startTestServer({ clock = new TestClock(Date.now()), ...se
     mediaDirectory,
     mails,
     pushSender: options.pushSender,
+    billingProvider,
     clock,
     passwordHash: await hash(TEST_PASSWORD),
     getAccessToken,

@@ -1,6 +1,7 @@
 import type { Clock } from 'pg-boss';
 import type { Database } from './database/database.ts';
 import type { JobQueue } from './jobs/jobQueue.ts';
+import type { BillingProvider } from './providers/billingProvider.ts';
 import type { Mailer } from './providers/mailer.ts';
 import type { MediaStorage } from './providers/mediaStorage.ts';
 import type { PushSender } from './providers/pushSender.ts';
@@ -21,6 +22,7 @@ export interface Dependencies {
   mailer: Mailer;
   mediaStorage: MediaStorage;
   pushSender: PushSender;
+  billingProvider: BillingProvider;
   jobQueue: JobQueue;
   settings: ServerSettings;
 }

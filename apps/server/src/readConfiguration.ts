@@ -1,4 +1,14 @@
-import { boolean, number, object, string, type InferType } from 'yup';
+import { boolean, number, object, string, type AnyObject, type InferType, type StringSchema } from 'yup';
+
+function requiredForProvider(providerName: string): StringSchema<string, AnyObject, '', 'd'> {
+  return string()
+    .defined()
+    .default('')
+    .when('BILLING_PROVIDER', {
+      is: providerName,
+      then: (field) => field.required(`\${path} is required with BILLING_PROVIDER=${providerName}`),
+    });
+}
 
 const environmentSchema = object({
   DATABASE_URL: string().required(),
@@ -12,6 +22,13 @@ const environmentSchema = object({
     .matches(/^smtps?:\/\//, 'SMTP_URL must start with smtp:// or smtps://'),
   MAIL_FROM: string().required(),
   EXPO_ACCESS_TOKEN: string().optional(),
+  BILLING_PROVIDER: string()
+    .required()
+    .oneOf(['stripe', 'invoice'] as const),
+  STRIPE_SECRET_KEY: requiredForProvider('stripe'),
+  STRIPE_WEBHOOK_SECRET: requiredForProvider('stripe'),
+  STRIPE_PRICE_ID: requiredForProvider('stripe'),
+  INVOICE_PAYMENT_DETAILS: requiredForProvider('invoice'),
   HOST: string().default('127.0.0.1'),
   PORT: number().integer().min(1).max(65535).default(3000),
   ALLOW_SIGN_UP: boolean().default(true),

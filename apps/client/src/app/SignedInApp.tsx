@@ -2,6 +2,7 @@ import type { Profile } from '@childcare/core/accounts/profile.ts';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, type ReactElement } from 'react';
 import { AppState } from 'react-native';
+import { SubscriptionGate } from '../features/subscription/SubscriptionGate';
 import { OfflineDataLoader } from '../features/sync/OfflineDataLoader';
 import { SignedInNavigator } from '../navigation/SignedInNavigator';
 import { ProfileContext, UserScopeContext, useServices } from './contexts';
@@ -45,12 +46,13 @@ function useRefreshOnAcknowledgement({ outbox, userId, queryClient }: UserScope)
 export function SignedInApp({ scope, profile }: { scope: UserScope; profile: Profile }): ReactElement {
   useRefreshOnReturn(scope);
   useRefreshOnAcknowledgement(scope);
+  const isBlocked = profile.organisation.subscriptionAccess === 'blocked';
   return (
     <UserScopeContext value={scope}>
       <ProfileContext value={profile}>
         <QueryClientProvider client={scope.queryClient}>
-          {profile.role !== 'parent' && <OfflineDataLoader />}
-          <SignedInNavigator key={profile.role} />
+          {!isBlocked && profile.role !== 'parent' && <OfflineDataLoader />}
+          {isBlocked ? <SubscriptionGate /> : <SignedInNavigator key={profile.role} />}
         </QueryClientProvider>
       </ProfileContext>
     </UserScopeContext>

@@ -13,6 +13,8 @@ import { pdfHandlers } from './pdf/handlers.ts';
 import { peopleHandlers } from './people/handlers.ts';
 import { privacyHandlers } from './privacy/handlers.ts';
 import { readingHandlers } from './reading/handlers.ts';
+import { settingsHandlers } from './settings/handlers.ts';
+import { subscriptionHandlers } from './subscription/handlers.ts';
 import { templateHandlers } from './templates/handlers.ts';
 
 export const handlers: Handlers<Routes> = {
@@ -29,5 +31,7 @@ export const handlers: Handlers<Routes> = {
   ...peopleHandlers,
   ...privacyHandlers,
   ...readingHandlers,
+  ...settingsHandlers,
+  ...subscriptionHandlers,
   ...templateHandlers,
 };

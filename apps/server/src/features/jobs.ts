@@ -5,12 +5,14 @@ import { deleteRemovedMediaFilesJob } from './media/deleteRemovedMediaFiles.ts';
 import { deliverNotificationsJob } from './notifications/deliverNotifications.ts';
 import { checkPushReceiptsJob } from './notifications/pushTokens.ts';
 import { indexChildDocumentsJob } from './privacy/indexChildDocuments.ts';
+import { warnOfTrialEndJob } from './subscription/warnOfTrialEnd.ts';
 
 export const jobs: Job<never>[] = [
-  sendEmailCodeJob,
-  sendInviteJob,
+  checkPushReceiptsJob,
   deleteRemovedMediaFilesJob,
   deliverNotificationsJob,
-  checkPushReceiptsJob,
   indexChildDocumentsJob,
+  sendEmailCodeJob,
+  sendInviteJob,
+  warnOfTrialEndJob,
 ];

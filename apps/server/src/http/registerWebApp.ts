@@ -1,3 +1,4 @@
+import compress from '@fastify/compress';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 
@@ -7,6 +8,7 @@ export function registerWebApp(app: FastifyInstance, webAppDirectory: string): v
   app.get('/', (_request, reply) => reply.redirect('/app/'));
   app.register(
     async (scope) => {
+      await scope.register(compress, { globalDecompression: false });
       await scope.register(fastifyStatic, { root: webAppDirectory, cacheControl: false });
       scope.addHook('onSend', async (request, reply) => {
         const isImmutable = reply.statusCode === 200 && CONTENT_HASH_PATTERN.test(request.url);

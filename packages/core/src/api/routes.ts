@@ -12,6 +12,8 @@ import { pdfRoutes } from '../pdf/routes.ts';
 import { peopleRoutes } from '../people/routes.ts';
 import { privacyRoutes } from '../privacy/routes.ts';
 import { readingRoutes } from '../reading/routes.ts';
+import { settingsRoutes } from '../settings/routes.ts';
+import { subscriptionRoutes } from '../subscription/routes.ts';
 import { templateRoutes } from '../templates/routes.ts';
 
 /** The API contract. The typed client, the handler types, validation and OpenAPI all derive from it. */
@@ -29,6 +31,8 @@ export const routes = {
   ...peopleRoutes,
   ...privacyRoutes,
   ...readingRoutes,
+  ...settingsRoutes,
+  ...subscriptionRoutes,
   ...templateRoutes,
 };
 
