@@ -1,5 +1,6 @@
 import { ADMIN_ROLES, ROLES } from '@childcare/core/api/route.ts';
 import type { ScreenTable } from '../../navigation/screenDefinition';
+import { BillingScreen } from '../subscription/BillingScreen';
 import { AuditLogScreen } from './AuditLogScreen';
 import { CloseAccountScreen } from './CloseAccountScreen';
 import { PasswordScreen } from './PasswordScreen';
@@ -13,5 +14,6 @@ export const settingsScreens = {
   Password: { component: PasswordScreen, path: 'settings/password', roles: ROLES },
   Sessions: { component: SessionsScreen, path: 'settings/devices', roles: ROLES },
   CloseAccount: { component: CloseAccountScreen, path: 'settings/close-account', roles: ROLES },
+  Billing: { component: BillingScreen, path: 'settings/billing', roles: ADMIN_ROLES },
   AuditLog: { component: AuditLogScreen, path: 'settings/audit-log', roles: ADMIN_ROLES },
 } satisfies ScreenTable;
