@@ -1,4 +1,4 @@
-import { afterAll, afterEach, beforeEach, expect, jest } from '@jest/globals';
+import { afterEach, beforeEach, expect, jest } from '@jest/globals';
 import { cleanup, configure } from '@testing-library/react-native';
 import { format } from 'node:util';
 import 'react-native-gesture-handler/jestSetup';
@@ -61,6 +61,3 @@ afterEach(async () => {
   powerOffPhones();
   expect(warnings).toEqual([]);
 });
-
-// Lets tentap's last timer fire while the environment still exists.
-afterAll(() => new Promise((resolve) => setTimeout(resolve, 250)));
