@@ -12,6 +12,7 @@ const config: ExpoConfig = {
   ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true },
   android: {
     package: APPLICATION_ID,
+    googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
     adaptiveIcon: {
       foregroundImage: './assets/sprout.png',
       monochromeImage: './assets/sprout.png',
@@ -26,7 +27,10 @@ const config: ExpoConfig = {
       'android.permission.SYSTEM_ALERT_WINDOW',
     ],
   },
+  // Push tokens are issued for this Expo project.
+  extra: { eas: { projectId: process.env.EXPO_PROJECT_ID } },
   plugins: [
+    ['expo-notifications', { icon: './assets/sprout.png', color: '#12664F', defaultChannel: 'updates' }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     [
       'expo-splash-screen',

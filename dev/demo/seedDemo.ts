@@ -3,6 +3,7 @@ import { createDemoContext } from './demoContext.ts';
 import { seedAttendance } from './seedAttendance.ts';
 import { seedDocuments } from './seedDocuments.ts';
 import { seedEngagement } from './seedEngagement.ts';
+import { seedMessages } from './seedMessages.ts';
 import { seedPeople } from './seedPeople.ts';
 
 /** Creates a centre and a family day care with six weeks of history, dated relative to today. */
@@ -13,6 +14,7 @@ export async function seedDemo(options: ServerOptions): Promise<void> {
     await seedAttendance(demo);
     await seedDocuments(demo);
     await seedEngagement(demo);
+    await seedMessages(demo);
   } finally {
     await demo.close();
   }

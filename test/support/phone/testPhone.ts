@@ -3,6 +3,7 @@ import { createInstanceCoordinator } from '../../../apps/client/src/device/creat
 import { createTestFiles } from './testFiles.ts';
 import { createTestCompressor, createTestPicker, createTestSharing } from './testMedia.ts';
 import { createTestNetwork } from './testNetwork.ts';
+import { createTestPush } from './testPush.ts';
 
 /** The real server of this test file. */
 export const { server } = globalThis.nodeHost;
@@ -54,6 +55,7 @@ export function createTestPhone() {
     picker,
     compressor: createTestCompressor(files, picker),
     sharing: createTestSharing(network),
+    push: createTestPush(),
     toasts: [],
     isKeychainLocked: false,
     clockSkewMs: 0,
@@ -85,6 +87,7 @@ export function createTestPhone() {
         picker: bindToProcess(picker, appProcess),
         compressor: bindToProcess(phone.compressor, appProcess),
         sharing: bindToProcess(phone.sharing, appProcess),
+        push: bindToProcess(phone.push, appProcess),
         credentials: bindToProcess(credentials, appProcess),
       };
     },

@@ -6,6 +6,7 @@ const DEFAULT_MESSAGE = 'Something went wrong on our side. Try again.';
 /** The user's words for each error code. */
 const ERROR_MESSAGES: Record<string, string> = {
   ...MEDIA_ERROR_MESSAGES,
+  conversation_read_only: 'This conversation is now read-only.',
   document_not_published: 'This document is no longer published.',
   document_status_conflict: 'Someone else has already moved this document on.',
   document_version_conflict: 'This was also changed on another device. Open it to check.',

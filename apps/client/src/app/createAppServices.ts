@@ -3,6 +3,7 @@ import { createConnection, type Connection } from '../api/connection';
 import { createServerClock, type ServerClock } from '../api/serverClock';
 import { createSessions, type Sessions } from '../api/sessions';
 import type { Device } from '../device/device';
+import { createPushService, type PushService } from '../features/notifications/pushService';
 import { createDeviceLock, type DeviceLock } from '../features/sharedDevice/deviceLock';
 import { userCollections } from '../features/userCollections';
 import { writeDefinitions } from '../features/writeDefinitions';
@@ -23,6 +24,7 @@ export interface AppServices {
   sessions: Sessions;
   outbox: Outbox;
   deviceLock: DeviceLock;
+  pushService: PushService;
   getUserScope(userId: string): Promise<UserScope>;
   /** Reads the stored state. It can be called again after a failure. */
   load(): Promise<void>;
@@ -59,6 +61,7 @@ export function createAppServices(device: Device): AppServices {
     },
   });
   const deviceLock = createDeviceLock(device, settings, sessions);
+  const pushService = createPushService({ device, settings, sessions, connection, deviceLock, getUserScope });
 
   function getUserScope(userId: string): Promise<UserScope> {
     const scope =
@@ -80,6 +83,7 @@ export function createAppServices(device: Device): AppServices {
     let isStopped = false;
     const stopFunctions = [
       connection.start(),
+      pushService.start(),
       connection.store.subscribe(({ isOffline }) => !isOffline && void sessions.sendPendingSignOuts()),
     ];
     void sessions.sendPendingSignOuts();
@@ -108,6 +112,7 @@ export function createAppServices(device: Device): AppServices {
     sessions,
     outbox,
     deviceLock,
+    pushService,
     getUserScope,
     load,
     start,

@@ -10,6 +10,7 @@ import { createKeyValueStorage } from './createKeyValueStorage';
 import { createMediaCompressor } from './createMediaCompressor';
 import { createMediaPicker } from './createMediaPicker';
 import { createNetwork } from './createNetwork';
+import { createPushNotifications } from './createPushNotifications';
 import type { Device } from './device';
 import { getApiUrl } from './getApiUrl';
 
@@ -29,6 +30,7 @@ export function createDevice(): Device {
     instances: createInstanceCoordinator(),
     network: createNetwork(apiUrl),
     picker: createMediaPicker(),
+    push: createPushNotifications(),
     sharing: createFileSharing(),
     storage: createKeyValueStorage(),
   };

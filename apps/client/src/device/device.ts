@@ -8,6 +8,7 @@ import type { KeyValueStorage } from './keyValueStorage';
 import type { MediaCompressor } from './mediaCompressor';
 import type { MediaPicker } from './mediaPicker';
 import type { Network } from './network';
+import type { PushNotifications } from './pushNotifications';
 
 /** Everything that the app needs from the phone or the browser. */
 export interface Device {
@@ -26,6 +27,8 @@ export interface Device {
   instances: InstanceCoordinator;
   network: Network;
   picker: MediaPicker;
+  /** Null on a computer. */
+  push: PushNotifications | null;
   sharing: FileSharing;
   storage: KeyValueStorage;
 }

@@ -3,6 +3,8 @@ import { attendanceScreens } from './attendance/screens';
 import { captureScreens } from './capture/screens';
 import { documentScreens } from './documents/screens';
 import { homeScreens } from './home/screens';
+import { messageScreens } from './messages/screens';
+import { notificationScreens } from './notifications/screens';
 import { organisationScreens } from './organisation/screens';
 import { peopleScreens } from './people/screens';
 import { readingScreens } from './reading/screens';
@@ -17,6 +19,8 @@ export const screens = {
   ...captureScreens,
   ...documentScreens,
   ...homeScreens,
+  ...messageScreens,
+  ...notificationScreens,
   ...organisationScreens,
   ...peopleScreens,
   ...readingScreens,

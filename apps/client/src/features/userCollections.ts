@@ -4,6 +4,7 @@ import { captureCollection } from './capture/captureStore';
 import { documentCollections } from './documents/documentCollections';
 import { commentDraftCollection } from './engagement/commentDraftCollection';
 import { localFileCollection } from './media/localFiles';
+import { messageDraftCollection } from './messages/messageDraftCollection';
 import { roomSelectionCollection } from './rooms/roomSelectionCollection';
 
 /** Every per-user collection. They are loaded before the user's first screen. */
@@ -13,5 +14,6 @@ export const userCollections: UserCollectionDefinition<unknown>[] = [
   ...documentCollections,
   commentDraftCollection,
   localFileCollection,
+  messageDraftCollection,
   roomSelectionCollection,
 ];

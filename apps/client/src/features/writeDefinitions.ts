@@ -3,11 +3,13 @@ import { attendanceWrite } from './attendance/attendanceWrite';
 import { documentWrites } from './documents/documentWrites';
 import { engagementWrites } from './engagement/engagementWrites';
 import { uploadWrites } from './media/mediaUploads';
+import { sendMessageWrite } from './messages/sendMessageWrite';
 
 /** Every write that can be queued. The outbox finds a stored entry's definition here by its route. */
 export const writeDefinitions: WriteDefinition[] = [
   attendanceWrite,
   ...documentWrites,
   ...engagementWrites,
+  sendMessageWrite,
   ...uploadWrites,
 ];

@@ -12,6 +12,7 @@ import { useState, type ComponentType, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useProfile } from '../app/contexts';
 import { useInterruptedCapture } from '../features/capture/useInterruptedCapture';
+import { useNotifications } from '../features/notifications/useNotifications';
 import { screens } from '../features/screens';
 import { ScreenChromeContext, useLayout } from '../ui/layout';
 import { createLinking } from './linking';
@@ -67,6 +68,7 @@ function TabsScreen(): ReactElement {
   const { role } = useProfile();
   const layout = useLayout();
   useInterruptedCapture();
+  useNotifications();
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}

@@ -1,9 +1,10 @@
-import { STAFF_ROLES, type Role } from '@childcare/core/api/route.ts';
+import { ROLES, STAFF_ROLES, type Role } from '@childcare/core/api/route.ts';
 import type { LucideIcon } from 'lucide-react-native';
 import Camera from 'lucide-react-native/icons/camera';
 import House from 'lucide-react-native/icons/house';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Library from 'lucide-react-native/icons/library';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
 import UserCheck from 'lucide-react-native/icons/user-check';
@@ -40,6 +41,7 @@ const SECTIONS: NavigationSection[] = [
     roles: STAFF_ROLES,
     layouts: ALL_LAYOUTS,
   },
+  { screenName: 'Messages', label: 'Messages', icon: MessageCircle, roles: ROLES, layouts: ALL_LAYOUTS },
   {
     screenName: 'Attendance',
     label: 'Attendance',

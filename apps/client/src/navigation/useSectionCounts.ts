@@ -1,6 +1,7 @@
+import { useUnreadCounts } from '../features/notifications/useUnreadCounts';
 import type { ScreenName } from './screenParams';
 
 /** The unread count beside each section. */
 export function useSectionCounts(): Partial<Record<ScreenName, number>> {
-  return {};
+  return { Messages: useUnreadCounts().messageCount };
 }

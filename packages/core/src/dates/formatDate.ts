@@ -3,7 +3,7 @@ import { differenceInMonths } from 'date-fns/differenceInMonths';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { formatCount } from '../text/formatCount.ts';
-import { addCalendarDays } from './calendarDate.ts';
+import { addCalendarDays, getCalendarDate } from './calendarDate.ts';
 
 // Dates are `yyyy-MM-dd` strings. Instants are shown in the service's time zone, not the device's.
 
@@ -32,6 +32,12 @@ export function formatRelativeDate(date: string, today: string, length: 'short' 
 /** "9:41 am" by default; `pattern` is a date-fns pattern. */
 export function formatTime(instant: string | Date, timeZone: string, pattern = 'h:mm aaa'): string {
   return format(new TZDate(new Date(instant), timeZone), pattern);
+}
+
+/** "9:41 am" for an instant of today, otherwise "Yesterday" or "5 Mar". */
+export function formatTimeOrDate(instant: string, today: string, timeZone: string): string {
+  const date = getCalendarDate(new Date(instant), timeZone);
+  return date === today ? formatTime(instant, timeZone) : formatRelativeDate(date, today);
 }
 
 /** "9:41 am" from "09:41". */

@@ -1,17 +1,15 @@
 import { commentTextField, type Comment } from '@childcare/core/engagement/comment.ts';
 import type { DocumentView } from '@childcare/core/reading/documentView.ts';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, useState, type ComponentRef, type ReactElement } from 'react';
-import { TextInput } from 'react-native';
+import type { TextInput } from 'react-native';
 import { ValidationError } from 'yup';
 import { useUserScope } from '../../app/contexts';
 import { useEnqueue } from '../../sync/useOutbox';
 import { IconButton } from '../../ui/Button';
+import { ComposerField } from '../../ui/ComposerField';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { createStyles, useTheme } from '../../ui/theme';
-import { MIN_TARGET_SIZE, RADIUS, TYPOGRAPHY } from '../../ui/tokens';
 import { commentDraftCollection } from './commentDraftCollection';
 import { addCommentWrite } from './engagementWrites';
 
@@ -32,8 +30,6 @@ function describeAudience({ staffDetails }: DocumentView, replyTarget: Comment |
 }
 
 export function CommentComposer({ document, replyTarget, onCancelReply, onSent }: Props): ReactElement {
-  const styles = useStyles();
-  const { colors } = useTheme();
   const scope = useUserScope();
   const drafts = scope.getCollection(commentDraftCollection);
   const enqueueComment = useEnqueue(addCommentWrite);
@@ -83,7 +79,7 @@ export function CommentComposer({ document, replyTarget, onCancelReply, onSent }
             {describeAudience(document, replyTarget)}
           </Text>
           {replyTarget && (
-            <IconButton icon={X} label="Cancel reply" onPress={onCancelReply} style={styles.cancelButton} />
+            <IconButton icon={X} label="Cancel reply" onPress={onCancelReply} style={{ marginVertical: -10 }} />
           )}
         </Row>
       )}
@@ -92,46 +88,16 @@ export function CommentComposer({ document, replyTarget, onCancelReply, onSent }
           {errorMessage}
         </Text>
       )}
-      <Row style={styles.inputRow}>
-        <TextInput
-          ref={inputRef}
-          aria-label="Comment"
-          placeholder={replyTarget ? 'Write a reply…' : 'Add a comment…'}
-          placeholderTextColor={colors.textSecondary}
-          multiline
-          value={text}
-          onChangeText={changeText}
-          style={[styles.input, text === '' && styles.emptyInput]}
-        />
-        <IconButton
-          icon={ArrowUp}
-          label="Send comment"
-          variant="primary"
-          disabled={isSending}
-          onPress={() => void sendComment()}
-          style={styles.sendButton}
-        />
-      </Row>
+      <ComposerField
+        ref={inputRef}
+        aria-label="Comment"
+        placeholder={replyTarget ? 'Write a reply…' : 'Add a comment…'}
+        value={text}
+        onChangeText={changeText}
+        sendLabel="Send comment"
+        isSending={isSending}
+        onSend={() => void sendComment()}
+      />
     </Column>
   );
 }
-
-const useStyles = createStyles(({ colors }) => ({
-  inputRow: { alignItems: 'flex-end' },
-  input: {
-    ...TYPOGRAPHY.input,
-    flex: 1,
-    minHeight: MIN_TARGET_SIZE,
-    maxHeight: 132,
-    paddingHorizontal: 16,
-    paddingTop: 11,
-    paddingBottom: 11,
-    lineHeight: 22,
-    borderRadius: 22,
-    color: colors.text,
-    backgroundColor: colors.muted,
-  },
-  emptyInput: { height: MIN_TARGET_SIZE },
-  cancelButton: { marginVertical: -10 },
-  sendButton: { borderRadius: RADIUS.pill },
-}));

@@ -11,6 +11,8 @@ import { Text } from '../../ui/Text';
 import { AttendanceCard } from '../attendance/AttendanceCard';
 import { ReviewQueueRow } from '../documents/ReviewQueueRow';
 import { useReviewQueue } from '../documents/useReviewQueue';
+import { UnreadMessagesRow } from '../messages/UnreadMessagesRow';
+import { NotificationBell } from '../notifications/NotificationBell';
 import { RoomPicker } from '../rooms/RoomPicker';
 import { getServiceName, getTimeZone } from '../rooms/serviceDetails';
 import { useRoomSelection } from '../rooms/useRoomSelection';
@@ -36,6 +38,7 @@ function HomeHeader(): ReactElement {
             </Text>
           )}
         </Row>
+        <NotificationBell />
         {layout === 'phone' && <AccountButton layout={layout} />}
       </Row>
       <Column>
@@ -62,6 +65,7 @@ export function HomeScreen(): ReactElement {
       <QuickActions />
       <RowGroup>
         <DraftsRow />
+        <UnreadMessagesRow />
         {hasDocumentsToReview && <ReviewQueueRow />}
       </RowGroup>
     </Screen>

@@ -18,6 +18,7 @@ import { CardsSkeleton } from '../../ui/Skeleton';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { WardDayCards } from '../attendance/WardDayCards';
+import { NotificationBell } from '../notifications/NotificationBell';
 import { getServiceName } from '../rooms/serviceDetails';
 import { TimelineCard } from './TimelineCard';
 import { createTimelineRows, type TimelineRow } from './timelineRows';
@@ -114,6 +115,7 @@ export function TimelineScreen(): ReactElement {
           ) : (
             <IconButton icon={X} label="Close search" onPress={() => setSearchText(null)} />
           )}
+          <NotificationBell />
           {canFilterByAvatar(wards) && <WardAvatarFilter {...filterProps} />}
         </Row>
       }

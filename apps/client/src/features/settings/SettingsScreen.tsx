@@ -1,4 +1,5 @@
 import { ROLE_LABELS } from '@childcare/core/accounts/profile.ts';
+import Bell from 'lucide-react-native/icons/bell';
 import Building from 'lucide-react-native/icons/building';
 import Camera from 'lucide-react-native/icons/camera';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
@@ -28,6 +29,7 @@ export function SettingsScreen(): ReactElement {
       </RowGroup>
       <SwitchUserRows />
       <RowGroup>
+        <ListRow title="Notifications" icon={Bell} tone="rose" onPress={() => navigator.open('NotificationSettings')} />
         {profile.role === 'admin' && (
           <ListRow title="Services and rooms" icon={Building} tone="amber" onPress={() => navigator.open('Services')} />
         )}

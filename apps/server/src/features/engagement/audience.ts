@@ -2,6 +2,7 @@ import type { RouteOutput } from '@childcare/core/api/routes.ts';
 import { isChildVisible } from '../../access/children.ts';
 import { requireDocument } from '../../access/documents.ts';
 import type { ActorContext } from '../../http/handler.ts';
+import { markNotificationsRead } from '../notifications/readNotifications.ts';
 
 type Audience = RouteOutput<'getDocumentAudience'>;
 
@@ -13,6 +14,7 @@ export async function markDocumentRead(context: ActorContext, docId: string): Pr
     .values({ orgId: actor.orgId, docId, userId: actor.userId, readAt: now })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
+  await markNotificationsRead(context, docId);
 }
 
 async function listFamilies({ database, actor }: ActorContext, docId: string): Promise<Audience['families']> {

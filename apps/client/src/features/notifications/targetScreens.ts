@@ -1,0 +1,8 @@
+import type { NotificationTargetType } from '@childcare/core/notifications/notification.ts';
+import type { ScreenTarget } from '../../navigation/screenParams';
+
+/** The screen that a notification opens. */
+export const TARGET_SCREENS: Record<NotificationTargetType, (targetId: string) => ScreenTarget> = {
+  conversation: (conversationId) => ['Conversation', { conversationId }],
+  document: (docId) => ['Document', { docId }],
+};
