@@ -1,9 +1,14 @@
-import { EMPTY_EVENT_DETAILS, type AttendanceEventInput } from '@childcare/core/attendance/attendanceEvent.ts';
+import {
+  EMPTY_EVENT_DETAILS,
+  type AttendanceEvent,
+  type AttendanceEventInput,
+} from '@childcare/core/attendance/attendanceEvent.ts';
 import { isBookedOn } from '@childcare/core/attendance/attendanceStatus.ts';
+import { computeAttendanceDay, getAttendanceRow } from '@childcare/core/attendance/computeAttendanceDay.ts';
 import { getInstant } from '@childcare/core/dates/calendarDate.ts';
 import { randomUUID } from 'node:crypto';
 import { DEMO_TIME_ZONE, type DemoContext } from './demoContext.ts';
-import { DEMO_CHILDREN, DEMO_EDUCATORS, type DemoChild, type DemoRoomName } from './demoPeople.ts';
+import { DEMO_ADMIN_NAME, DEMO_CHILDREN, DEMO_EDUCATORS, type DemoChild, type DemoRoomName } from './demoPeople.ts';
 
 const WORKDAY_COUNT = 30;
 const MINUTE_MS = 60_000;
@@ -46,40 +51,62 @@ function planDay(child: DemoChild, childIndex: number, workdaysAgo: number): Pla
   return [signIn, { type: 'sign_out', minute: 15 * 60 + (variation % 149), handoverName: child.guardians.at(-1) }];
 }
 
-async function seedRoomDay(demo: DemoContext, roomName: DemoRoomName, workdaysAgo: number): Promise<void> {
+interface DemoDay {
+  childId: string;
+  roomId: string;
+  date: string;
+  recordedBy: string;
+  events: AttendanceEvent[];
+}
+
+function createRoomDays(demo: DemoContext, roomName: DemoRoomName, workdaysAgo: number): DemoDay[] {
   const date = demo.getWorkday(workdaysAgo);
   const educatorNames = Object.keys(DEMO_EDUCATORS).filter((name) => DEMO_EDUCATORS[name]?.includes(roomName));
   const midnight = getInstant(date, '00:00', DEMO_TIME_ZONE).getTime();
   // Before 9:30, today's morning is compressed so that no event is in the future.
-  const minuteMs =
-    workdaysAgo === 0 ? Math.min(MINUTE_MS, (demo.startedAt.getTime() - midnight) / LAST_MORNING_MINUTE) : MINUTE_MS;
+  const minuteMs = Math.min(MINUTE_MS, (demo.startedAt.getTime() - midnight) / LAST_MORNING_MINUTE);
 
-  for (const [childIndex, child] of DEMO_CHILDREN[roomName].entries()) {
-    if (workdaysAgo > 0 && child.bookedWeekdays && !isBookedOn(child.bookedWeekdays, date)) {
-      continue;
-    }
-    const api = demo.getApi(educatorNames[(childIndex + workdaysAgo) % educatorNames.length] ?? '');
+  return DEMO_CHILDREN[roomName].flatMap((child, childIndex) => {
+    const isAttending = workdaysAgo === 0 || !child.bookedWeekdays || isBookedOn(child.bookedWeekdays, date);
+    const recordedByName = educatorNames[(childIndex + workdaysAgo) % educatorNames.length] ?? '';
     const childId = demo.getId(child.preferredName ?? child.name.split(' ')[0] ?? '');
-    for (const { minute, ...details } of planDay(child, childIndex, workdaysAgo)) {
+    const dayFields = { childId, date, recordedBy: demo.getId(recordedByName) };
+    const events = planDay(child, childIndex, workdaysAgo).map(({ minute, ...details }) => {
       const writtenAt = new Date(midnight + minute * minuteMs).toISOString();
       const occurredAt = details.type === 'absent' ? null : writtenAt;
-      await api.recordAttendanceEvent({
+      return {
         ...EMPTY_EVENT_DETAILS,
+        ...dayFields,
         eventId: randomUUID(),
-        childId,
-        date,
+        recordedByName,
         writtenAt,
         occurredAt,
         ...details,
-      });
-    }
-  }
+      };
+    });
+    return isAttending && events.length > 0 ? [{ ...dayFields, roomId: demo.getId(roomName), events }] : [];
+  });
 }
 
+/** Inserts the rows directly: one request for each of some 1,700 events would slow the first start by seconds. */
 export async function seedAttendance(demo: DemoContext): Promise<void> {
-  const roomNames = Object.keys(DEMO_CHILDREN) as DemoRoomName[];
-  for (let workdaysAgo = WORKDAY_COUNT; workdaysAgo >= 0; workdaysAgo -= 1) {
-    demo.setTime(demo.getWorkday(workdaysAgo), '18:00');
-    await Promise.all(roomNames.map((roomName) => seedRoomDay(demo, roomName, workdaysAgo)));
-  }
+  const { database } = demo.getServerContext();
+  const orgId = (await demo.getApi(DEMO_ADMIN_NAME).getProfile({})).organisation.id;
+  const days = (Object.keys(DEMO_CHILDREN) as DemoRoomName[]).flatMap((roomName) =>
+    Array.from({ length: WORKDAY_COUNT + 1 }, (_, workdaysAgo) => createRoomDays(demo, roomName, workdaysAgo)).flat(),
+  );
+  const eventRows = days
+    .flatMap((day) => day.events)
+    .map(({ eventId, recordedByName: _name, ...event }) => ({
+      ...event,
+      id: eventId,
+      orgId,
+      receivedAt: new Date(event.writtenAt),
+    }));
+  const attendanceRows = days.map(({ events, ...dayFields }) => {
+    const day = computeAttendanceDay(events);
+    return { ...dayFields, ...getAttendanceRow(day), orgId, visits: JSON.stringify(day.visits) };
+  });
+  await database.insertInto('attendanceEvent').values(eventRows).execute();
+  await database.insertInto('attendance').values(attendanceRows).execute();
 }

@@ -23,9 +23,14 @@ defineScreenshots({
   'attendance-child-day': openAndPress(['Open Evie Moore’s day'], 'History'),
   'attendance-correction': openAndPress(['Open Evie Moore’s day', /^Edit In/], 'Dropped off by'),
   'attendance-alert': openAndPress([/^Evie Moore, In/], 'Before Evie goes'),
-  'attendance-absent': openAndPress([/^Absent$/], 'Who is away?'),
+  'attendance-absent': openAndPress(['Open Isla Reid’s day', 'Mark absent'], 'Who is away?'),
   'attendance-past-day': openAndPress(['Previous day'], 'Back to today'),
   'attendance-roll-call': openAndPress(['Roll call'], '0 of 8 counted'),
+
+  async 'attendance-landscape'(context) {
+    await context.page.setViewportSize({ width: 1080, height: 760 });
+    await openAndPress(['Open Evie Moore’s day'], 'History')(context);
+  },
 
   async 'attendance-offline'(context) {
     await openAndPress([], 'Aarav')(context);

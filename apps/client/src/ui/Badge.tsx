@@ -9,14 +9,16 @@ export function Badge({
   label,
   tone = 'neutral',
   icon: Icon,
+  isCompact,
 }: {
   label: string;
   tone?: Tone;
   icon?: LucideIcon;
+  isCompact?: boolean;
 }): ReactElement {
   const { foreground, tint } = useTheme().tones[tone];
   return (
-    <View style={[styles.badge, { backgroundColor: tint }]}>
+    <View style={[styles.badge, isCompact && styles.compact, { backgroundColor: tint }]}>
       {Icon && <Icon size={13} color={foreground} />}
       <Text variant="badge" tone={tone} numberOfLines={1} style={{ flexShrink: 1 }}>
         {label}
@@ -51,5 +53,6 @@ const styles = StyleSheet.create({
     paddingVertical: 3,
     borderRadius: RADIUS.pill,
   },
+  compact: { paddingHorizontal: 7 },
   count: { minWidth: 18, paddingHorizontal: 5, borderRadius: RADIUS.pill, alignItems: 'center' },
 });

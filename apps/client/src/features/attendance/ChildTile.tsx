@@ -10,7 +10,6 @@ import { Text } from '../../ui/Text';
 import { createStyles, useTheme } from '../../ui/theme';
 import { MIN_TARGET_SIZE, RADIUS } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
-import { PendingBadge } from '../sync/PendingBadge';
 import { STATUS_TONES } from './attendanceLabels';
 import type { SyncStatus } from './roll';
 
@@ -26,7 +25,11 @@ interface Props {
   onOpen(childId: string): void;
 }
 
-const SYNC_LABELS = { synced: '', pending: 'Pending sync', failed: 'Not sent' };
+const SYNC_BADGES = {
+  synced: undefined,
+  pending: { label: 'Pending sync', tone: 'amber' },
+  failed: { label: 'Not sent', tone: 'red' },
+} as const;
 
 /** Every prop keeps its identity until this child changes, so a tap re-renders one tile. */
 export const ChildTile = memo(function ChildTile(props: Props): ReactElement {
@@ -35,7 +38,8 @@ export const ChildTile = memo(function ChildTile(props: Props): ReactElement {
   const { colors } = useTheme();
   const fullName = getFullName(child);
   const isPresent = status === 'present';
-  const labelParts = [fullName, statusLabel, child.alertText && 'Has an alert', SYNC_LABELS[syncStatus]];
+  const syncBadge = SYNC_BADGES[syncStatus];
+  const labelParts = [fullName, statusLabel, child.alertText && 'Has an alert', syncBadge?.label];
   return (
     <View style={[styles.tile, isSelected && styles.selectedTile]}>
       <Touchable
@@ -50,11 +54,7 @@ export const ChildTile = memo(function ChildTile(props: Props): ReactElement {
           {name}
         </Text>
         <View style={styles.badge}>
-          {syncStatus === 'synced' ? (
-            <Badge label={statusLabel} tone={STATUS_TONES[status]} />
-          ) : (
-            <PendingBadge hasFailed={syncStatus === 'failed'} />
-          )}
+          <Badge isCompact {...(syncBadge ?? { label: statusLabel, tone: STATUS_TONES[status] })} />
         </View>
         {child.alertText !== '' && (
           <View style={styles.alertIcon}>
