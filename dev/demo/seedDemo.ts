@@ -3,7 +3,9 @@ import { createDemoContext } from './demoContext.ts';
 import { seedAttendance } from './seedAttendance.ts';
 import { seedDocuments } from './seedDocuments.ts';
 import { seedEngagement } from './seedEngagement.ts';
+import { seedForms } from './seedForms.ts';
 import { seedMessages } from './seedMessages.ts';
+import { seedNotices } from './seedNotices.ts';
 import { seedPeople } from './seedPeople.ts';
 
 /** Creates a centre and a family day care with six weeks of history, dated relative to today. */
@@ -14,6 +16,8 @@ export async function seedDemo(options: ServerOptions): Promise<void> {
     await seedAttendance(demo);
     await seedDocuments(demo);
     await seedEngagement(demo);
+    await seedForms(demo);
+    await seedNotices(demo);
     await seedMessages(demo);
   } finally {
     await demo.close();

@@ -52,10 +52,18 @@ const FORMS: DemoForm[] = [
 
 async function seedForm(demo: DemoContext, form: DemoForm): Promise<void> {
   const formId = randomUUID();
-  const fields = form.questions.map(([type, label, choices = []]) => ({ id: randomUUID(), type, label, choices, isRequired: true }));
+  const fields = form.questions.map(([type, label, choices = []]) => ({
+    id: randomUUID(),
+    type,
+    label,
+    choices,
+    isRequired: true,
+  }));
   const dueAt = getInstant(addCalendarDays(demo.getWorkday(0), form.dueInDays), '17:00', DEMO_TIME_ZONE).toISOString();
   demo.setTime(demo.getWorkday(form.sentWorkdaysAgo), '13:10');
-  await demo.getApi(form.author).saveForm({ formId, title: form.title, fields, dueAt, scope: 'room', scopeIds: [demo.getId(form.room)] });
+  await demo
+    .getApi(form.author)
+    .saveForm({ formId, title: form.title, fields, dueAt, scope: 'room', scopeIds: [demo.getId(form.room)] });
 
   for (const [index, [guardian, values]] of Object.entries(form.answers).entries()) {
     demo.setTime(demo.getWorkday(form.sentWorkdaysAgo - (index % 3)), `19:${10 + index * 7}`);

@@ -2,7 +2,13 @@ import { randomUUID } from 'node:crypto';
 
 export const HOUR_MS = 60 * 60 * 1000;
 
-export const TEXT_FIELD = { id: randomUUID(), type: 'text', label: 'What is your child enjoying at home?', isRequired: true, choices: [] };
+export const TEXT_FIELD = {
+  id: randomUUID(),
+  type: 'text',
+  label: 'What is your child enjoying at home?',
+  isRequired: true,
+  choices: [],
+};
 export const CHOICE_FIELD = {
   id: randomUUID(),
   type: 'choice',
@@ -10,7 +16,13 @@ export const CHOICE_FIELD = {
   isRequired: false,
   choices: ['Making friends', 'Early numbers'],
 };
-export const YES_NO_FIELD = { id: randomUUID(), type: 'yes_no', label: 'Would you like a chat about it?', isRequired: true, choices: [] };
+export const YES_NO_FIELD = {
+  id: randomUUID(),
+  type: 'yes_no',
+  label: 'Would you like a chat about it?',
+  isRequired: true,
+  choices: [],
+};
 
 /** The input of `saveForm`. */
 export function buildFormInput(server, { room, dueInMs = 7 * 24 * HOUR_MS, ...values }) {
@@ -37,7 +49,10 @@ export async function getOwnAssignment(server, parent, { formId }) {
 }
 
 /** The input of `submitAnswers`. */
-export function buildAnswersInput(assignment, { text = 'Drawing insects', choice = 'Early numbers', yesNo = 'Yes' } = {}) {
+export function buildAnswersInput(
+  assignment,
+  { text = 'Drawing insects', choice = 'Early numbers', yesNo = 'Yes' } = {},
+) {
   const answers = [
     { fieldId: TEXT_FIELD.id, value: text },
     { fieldId: CHOICE_FIELD.id, value: choice },

@@ -2,8 +2,10 @@ import { accountScreens } from './accounts/screens';
 import { attendanceScreens } from './attendance/screens';
 import { captureScreens } from './capture/screens';
 import { documentScreens } from './documents/screens';
+import { formScreens } from './forms/screens';
 import { homeScreens } from './home/screens';
 import { messageScreens } from './messages/screens';
+import { noticeScreens } from './notices/screens';
 import { notificationScreens } from './notifications/screens';
 import { organisationScreens } from './organisation/screens';
 import { peopleScreens } from './people/screens';
@@ -18,9 +20,11 @@ export const screens = {
   ...attendanceScreens,
   ...captureScreens,
   ...documentScreens,
+  ...formScreens,
   ...homeScreens,
   ...messageScreens,
   ...notificationScreens,
+  ...noticeScreens,
   ...organisationScreens,
   ...peopleScreens,
   ...readingScreens,

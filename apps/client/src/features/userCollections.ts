@@ -3,6 +3,7 @@ import { attendanceEventCollection } from './attendance/attendanceWrite';
 import { captureCollection } from './capture/captureStore';
 import { documentCollections } from './documents/documentCollections';
 import { commentDraftCollection } from './engagement/commentDraftCollection';
+import { answerDraftCollection, formDraftCollection } from './forms/formStorage';
 import { localFileCollection } from './media/localFiles';
 import { messageDraftCollection } from './messages/messageDraftCollection';
 import { roomSelectionCollection } from './rooms/roomSelectionCollection';
@@ -13,6 +14,8 @@ export const userCollections: UserCollectionDefinition<unknown>[] = [
   captureCollection,
   ...documentCollections,
   commentDraftCollection,
+  answerDraftCollection,
+  formDraftCollection,
   localFileCollection,
   messageDraftCollection,
   roomSelectionCollection,

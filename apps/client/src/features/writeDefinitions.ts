@@ -2,6 +2,7 @@ import type { WriteDefinition } from '../sync/writeDefinition';
 import { attendanceWrite } from './attendance/attendanceWrite';
 import { documentWrites } from './documents/documentWrites';
 import { engagementWrites } from './engagement/engagementWrites';
+import { submitAnswersWrite } from './forms/formStorage';
 import { uploadWrites } from './media/mediaUploads';
 import { sendMessageWrite } from './messages/sendMessageWrite';
 
@@ -10,6 +11,7 @@ export const writeDefinitions: WriteDefinition[] = [
   attendanceWrite,
   ...documentWrites,
   ...engagementWrites,
+  submitAnswersWrite,
   sendMessageWrite,
   ...uploadWrites,
 ];

@@ -1,9 +1,11 @@
 import { ROLES, STAFF_ROLES, type Role } from '@childcare/core/api/route.ts';
 import type { LucideIcon } from 'lucide-react-native';
 import Camera from 'lucide-react-native/icons/camera';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import House from 'lucide-react-native/icons/house';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Library from 'lucide-react-native/icons/library';
+import Megaphone from 'lucide-react-native/icons/megaphone';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
@@ -33,6 +35,7 @@ const ALL_LAYOUTS = ['phone', 'tablet', 'computer'] as const;
 const SECTIONS: NavigationSection[] = [
   { screenName: 'Home', label: 'Home', icon: House, roles: STAFF_ROLES, layouts: ALL_LAYOUTS },
   { screenName: 'Timeline', label: 'Home', icon: House, roles: ['parent'], layouts: ALL_LAYOUTS },
+  { screenName: 'Forms', label: 'Forms', icon: ClipboardList, roles: ['parent'], layouts: ALL_LAYOUTS },
   {
     screenName: 'Documentation',
     label: 'Documentation',
@@ -50,6 +53,16 @@ const SECTIONS: NavigationSection[] = [
     roles: STAFF_ROLES,
     layouts: ['tablet', 'computer'],
   },
+  { screenName: 'Forms', label: 'Forms', icon: ClipboardList, tone: 'blue', roles: STAFF_ROLES, layouts: ['computer'] },
+  {
+    screenName: 'Notices',
+    label: 'Notices',
+    icon: Megaphone,
+    tone: 'amber',
+    roles: STAFF_ROLES,
+    layouts: ['computer'],
+  },
+  { screenName: 'Notices', label: 'Notices', icon: Megaphone, roles: ['parent'], layouts: ['tablet', 'computer'] },
   { screenName: 'People', label: 'People', icon: Users, tone: 'violet', roles: STAFF_ROLES, layouts: ['computer'] },
   {
     screenName: 'Settings',

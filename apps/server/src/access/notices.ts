@@ -42,7 +42,10 @@ export function canEditNotice(viewer: Viewer, authorId: string): boolean {
   return viewer.role === 'admin' || viewer.userId === authorId;
 }
 
-export async function requireNotice({ database, actor }: ActorContext, noticeId: string): Promise<{ authorId: string }> {
+export async function requireNotice(
+  { database, actor }: ActorContext,
+  noticeId: string,
+): Promise<{ authorId: string }> {
   const notice = await database
     .selectFrom('notice')
     .select((eb) => ['authorId', eb.parens(isNoticeVisible(actor)).as('isVisible')])

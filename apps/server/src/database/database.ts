@@ -3,7 +3,9 @@ import pg from 'pg';
 import type { AccountTables } from './tables/accounts.ts';
 import type { AttendanceTables } from './tables/attendance.ts';
 import type { DocumentTables } from './tables/documents.ts';
+import type { FormTables } from './tables/forms.ts';
 import type { MessageTables } from './tables/messages.ts';
+import type { NoticeTables } from './tables/notices.ts';
 import type { NotificationTables } from './tables/notifications.ts';
 import type { PeopleTables } from './tables/people.ts';
 import type { ReadingTables } from './tables/reading.ts';
@@ -13,6 +15,8 @@ export interface Tables extends
   AccountTables,
   AttendanceTables,
   DocumentTables,
+  FormTables,
+  NoticeTables,
   MessageTables,
   NotificationTables,
   PeopleTables,

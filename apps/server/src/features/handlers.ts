@@ -4,9 +4,11 @@ import { accountHandlers } from './accounts/handlers.ts';
 import { attendanceHandlers } from './attendance/handlers.ts';
 import { documentHandlers } from './documents/handlers.ts';
 import { engagementHandlers } from './engagement/handlers.ts';
+import { formHandlers } from './forms/handlers.ts';
 import { frameworkHandlers } from './frameworks/handlers.ts';
 import { mediaHandlers } from './media/handlers.ts';
 import { messageHandlers } from './messages/handlers.ts';
+import { noticeHandlers } from './notices/handlers.ts';
 import { notificationHandlers } from './notifications/handlers.ts';
 import { organisationHandlers } from './organisation/handlers.ts';
 import { pdfHandlers } from './pdf/handlers.ts';
@@ -22,9 +24,11 @@ export const handlers: Handlers<Routes> = {
   ...attendanceHandlers,
   ...documentHandlers,
   ...engagementHandlers,
+  ...formHandlers,
   ...frameworkHandlers,
   ...mediaHandlers,
   ...messageHandlers,
+  ...noticeHandlers,
   ...notificationHandlers,
   ...organisationHandlers,
   ...pdfHandlers,

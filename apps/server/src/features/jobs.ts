@@ -1,6 +1,7 @@
 import type { Job } from '../jobs/jobQueue.ts';
 import { sendEmailCodeJob } from './accounts/emailCodes.ts';
 import { sendInviteJob } from './accounts/invites.ts';
+import { markFormOverdueJob, sendAdvanceReminderJob } from './forms/reminders.ts';
 import { deleteRemovedMediaFilesJob } from './media/deleteRemovedMediaFiles.ts';
 import { deliverNotificationsJob } from './notifications/deliverNotifications.ts';
 import { checkPushReceiptsJob } from './notifications/pushTokens.ts';
@@ -14,5 +15,7 @@ export const jobs: Job<never>[] = [
   indexChildDocumentsJob,
   sendEmailCodeJob,
   sendInviteJob,
+  sendAdvanceReminderJob,
+  markFormOverdueJob,
   warnOfTrialEndJob,
 ];

@@ -3,9 +3,11 @@ import { accountRoutes } from '../accounts/routes.ts';
 import { attendanceRoutes } from '../attendance/routes.ts';
 import { documentRoutes } from '../documents/routes.ts';
 import { engagementRoutes } from '../engagement/routes.ts';
+import { formRoutes } from '../forms/routes.ts';
 import { frameworkRoutes } from '../frameworks/routes.ts';
 import { mediaRoutes } from '../media/routes.ts';
 import { messageRoutes } from '../messages/routes.ts';
+import { noticeRoutes } from '../notices/routes.ts';
 import { notificationRoutes } from '../notifications/routes.ts';
 import { organisationRoutes } from '../organisation/routes.ts';
 import { pdfRoutes } from '../pdf/routes.ts';
@@ -22,9 +24,11 @@ export const routes = {
   ...attendanceRoutes,
   ...documentRoutes,
   ...engagementRoutes,
+  ...formRoutes,
   ...frameworkRoutes,
   ...mediaRoutes,
   ...messageRoutes,
+  ...noticeRoutes,
   ...notificationRoutes,
   ...organisationRoutes,
   ...pdfRoutes,

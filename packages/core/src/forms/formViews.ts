@@ -44,7 +44,14 @@ export const assignmentSchema = object({
   docId: idField().nullable(),
 });
 
-export const formResponseSchema = assignmentSchema.pick(['id', 'parent', 'child', 'status', 'submittedAt', 'remindedAt']);
+export const formResponseSchema = assignmentSchema.pick([
+  'id',
+  'parent',
+  'child',
+  'status',
+  'submittedAt',
+  'remindedAt',
+]);
 
 export type FormSummary = InferType<typeof formSummarySchema>;
 export type FormDetails = InferType<typeof formDetailsSchema>;

@@ -14,7 +14,13 @@ import {
 import { PARENT_ROLES, ROLES, STAFF_ROLES, type RouteTable } from '../api/route.ts';
 import { MAX_SEARCH_LENGTH } from '../reading/documentFilters.ts';
 import { answerSchema } from './answers.ts';
-import { ASSIGNMENT_STATUSES, FORM_SCOPES, formContentSchema, MAX_FIELD_COUNT, MAX_FORM_SCOPE_ID_COUNT } from './form.ts';
+import {
+  ASSIGNMENT_STATUSES,
+  FORM_SCOPES,
+  formContentSchema,
+  MAX_FIELD_COUNT,
+  MAX_FORM_SCOPE_ID_COUNT,
+} from './form.ts';
 import { assignmentSchema, formDetailsSchema, formResponseSchema, formSummarySchema } from './formViews.ts';
 
 const formIdSchema = object({ formId: idField() });

@@ -1,5 +1,13 @@
 import { object, type InferType } from 'yup';
-import { booleanField, countField, enumField, idField, requiredTextField, stringField, timestampField } from '../api/fields.ts';
+import {
+  booleanField,
+  countField,
+  enumField,
+  idField,
+  requiredTextField,
+  stringField,
+  timestampField,
+} from '../api/fields.ts';
 import { namedEntitySchema } from '../reading/documentView.ts';
 
 export const NOTICE_SCOPES = ['room', 'service', 'org'] as const;

@@ -14,7 +14,7 @@ export const NOTIFICATION_KINDS = [
 ] as const;
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
 
-export const NOTIFICATION_TARGET_TYPES = ['conversation', 'document'] as const;
+export const NOTIFICATION_TARGET_TYPES = ['conversation', 'document', 'form', 'notice'] as const;
 export type NotificationTargetType = (typeof NOTIFICATION_TARGET_TYPES)[number];
 
 /** What a tap opens. */

@@ -1,6 +1,6 @@
 import { object, type InferType } from 'yup';
 import { dateField, enumField, idField, textField } from '../api/fields.ts';
-import { DOCUMENT_STATUSES, DOCUMENT_TYPES } from '../documents/document.ts';
+import { DOCUMENT_STATUSES, STORED_DOCUMENT_TYPES } from '../documents/document.ts';
 
 export const MAX_SEARCH_LENGTH = 100;
 
@@ -9,7 +9,7 @@ export type DocumentSort = (typeof DOCUMENT_SORTS)[number];
 
 export const documentFiltersSchema = object({
   search: textField(MAX_SEARCH_LENGTH).optional(),
-  type: enumField(DOCUMENT_TYPES).optional(),
+  type: enumField(STORED_DOCUMENT_TYPES).optional(),
   childId: idField().optional(),
   roomId: idField().optional(),
   authorId: idField().optional(),

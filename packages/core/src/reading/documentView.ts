@@ -9,7 +9,7 @@ import {
   stringField,
   timestampField,
 } from '../api/fields.ts';
-import { DOCUMENT_STATUSES, DOCUMENT_TYPES } from '../documents/document.ts';
+import { DOCUMENT_STATUSES, STORED_DOCUMENT_TYPES } from '../documents/document.ts';
 import { mediaViewSchema } from '../media/media.ts';
 import { richTextOutputSchema } from '../richText/richText.ts';
 
@@ -25,7 +25,7 @@ export const taggedChildSchema = object({
 /** For a parent, `title` is redacted, `children` are their own, and `commentCount` counts what they can read. */
 const documentSummarySchema = object({
   id: idField(),
-  type: enumField(DOCUMENT_TYPES),
+  type: enumField(STORED_DOCUMENT_TYPES),
   title: stringField(),
   author: namedEntitySchema,
   children: listField(taggedChildSchema),

@@ -2,16 +2,18 @@ import { object } from 'yup';
 import { cursorField, emptySchema, idField, listField, pageField } from '../api/fields.ts';
 import { PARENT_ROLES, ROLES, STAFF_ROLES, type RouteTable } from '../api/route.ts';
 import { documentFiltersSchema } from './documentFilters.ts';
-import { documentListItemSchema, documentViewSchema, namedEntitySchema, timelineItemSchema } from './documentView.ts';
+import { documentListItemSchema, documentViewSchema, namedEntitySchema } from './documentView.ts';
+import { timelineEntrySchema } from './timelineEntry.ts';
 
 export const readingRoutes = {
   listTimeline: {
-    summary: 'List the published documents about the caller’s children, newest first, as their family sees them',
+    summary:
+      'List the published documents and the notices for the caller’s children, newest first, as their family sees them',
     method: 'GET',
     path: '/timeline',
     roles: PARENT_ROLES,
     input: documentFiltersSchema.pick(['childId', 'search']).shape({ cursor: cursorField() }),
-    output: pageField(timelineItemSchema),
+    output: pageField(timelineEntrySchema),
   },
   getDocument: {
     summary: 'Get a document for reading; a parent gets their family’s version',

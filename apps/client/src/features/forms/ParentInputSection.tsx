@@ -21,7 +21,9 @@ export function ParentInputSection({ childId }: { childId: string }): ReactEleme
   return (
     <Section
       title="Parent input"
-      action={<Button label="See all" variant="text" isCompact onPress={() => navigator.open('Documentation', filters)} />}
+      action={
+        <Button label="See all" variant="text" isCompact onPress={() => navigator.open('Documentation', filters)} />
+      }
     >
       <RowGroup>
         {documents.slice(0, MAX_ROW_COUNT).map((document) => (

@@ -15,7 +15,11 @@ interface Props {
 
 export function QuestionList({ fields, answers, errors, onChange }: Props): ReactElement {
   function renderQuestion(field: FormField): ReactElement {
-    const fieldProps = { label: field.label, hint: field.isRequired ? undefined : 'Optional', error: errors?.[field.id] };
+    const fieldProps = {
+      label: field.label,
+      hint: field.isRequired ? undefined : 'Optional',
+      error: errors?.[field.id],
+    };
     const setValue = (value: string): void =>
       onChange([...answers.filter((answer) => answer.fieldId !== field.id), { fieldId: field.id, value }]);
 

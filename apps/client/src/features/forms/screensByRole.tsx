@@ -10,5 +10,9 @@ export function FormsScreen(): ReactElement {
 }
 
 export function FormDetailsScreen({ formId }: { formId: string }): ReactElement {
-  return useProfile().role === 'parent' ? <AssignedFormScreen formId={formId} /> : <FormResultsScreen formId={formId} />;
+  return useProfile().role === 'parent' ? (
+    <AssignedFormScreen formId={formId} />
+  ) : (
+    <FormResultsScreen formId={formId} />
+  );
 }

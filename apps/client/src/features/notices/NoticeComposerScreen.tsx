@@ -1,5 +1,10 @@
 import type { Profile } from '@childcare/core/accounts/profile.ts';
-import { noticeContentSchema, type Notice, type NoticeContent, type NoticeScope } from '@childcare/core/notices/notice.ts';
+import {
+  noticeContentSchema,
+  type Notice,
+  type NoticeContent,
+  type NoticeScope,
+} from '@childcare/core/notices/notice.ts';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactElement } from 'react';
 import { FormScreen } from '../../api/FormScreen';
@@ -33,8 +38,18 @@ function listScopeOptions(profile: Profile): (Option<string> & { scope: NoticeSc
       label: name,
       description: `Room at ${findRoomService(profile, id)?.name}`,
     })),
-    ...services.map(({ id, name }) => ({ scope: 'service' as const, value: id, label: name, description: 'The whole service' })),
-    { scope: 'org', value: organisation.id, label: 'Every family', description: `All services of ${organisation.name}` },
+    ...services.map(({ id, name }) => ({
+      scope: 'service' as const,
+      value: id,
+      label: name,
+      description: 'The whole service',
+    })),
+    {
+      scope: 'org',
+      value: organisation.id,
+      label: 'Every family',
+      description: `All services of ${organisation.name}`,
+    },
   ];
 }
 
@@ -64,7 +79,11 @@ function NoticeComposer({ notice }: { notice?: Notice }): ReactElement {
   });
 
   return (
-    <FormScreen title={notice ? 'Edit notice' : 'New notice'} submitLabel={notice ? 'Save changes' : 'Post notice'} form={form}>
+    <FormScreen
+      title={notice ? 'Edit notice' : 'New notice'}
+      submitLabel={notice ? 'Save changes' : 'Post notice'}
+      form={form}
+    >
       {notice ? (
         <Text color="textSecondary">Posted to {notice.scopeName}</Text>
       ) : (

@@ -35,7 +35,10 @@ function useMarkNoticeRead({ id: noticeId, isRead }: Notice): void {
   useEffect(() => {
     if (shouldSend) {
       // After a failure, the next visit sends it again.
-      api.markNoticeRead({ noticeId }).then(() => invalidateRoutes(NOTICE_ROUTE_NAMES), () => undefined);
+      api.markNoticeRead({ noticeId }).then(
+        () => invalidateRoutes(NOTICE_ROUTE_NAMES),
+        () => undefined,
+      );
     }
   }, [api, invalidateRoutes, shouldSend, noticeId]);
 }
@@ -53,7 +56,10 @@ function ReadCountCard({ readCount, unreadCount }: { readCount: number; unreadCo
 
 function WithdrawButton({ noticeId }: { noticeId: string }): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
-  const withdraw = useRouteMutation('withdrawNotice', { invalidates: NOTICE_ROUTE_NAMES, successMessage: 'Notice withdrawn' });
+  const withdraw = useRouteMutation('withdrawNotice', {
+    invalidates: NOTICE_ROUTE_NAMES,
+    successMessage: 'Notice withdrawn',
+  });
   return (
     <>
       <Button label="Withdraw notice" variant="secondary" icon={EyeOff} onPress={() => setIsConfirming(true)} />
@@ -117,7 +123,14 @@ export function NoticeScreen({ noticeId }: { noticeId: string }): ReactElement {
         role === 'parent' ? (
           <Button label="All notices" variant="text" isCompact onPress={() => navigator.open('Notices')} />
         ) : (
-          canEdit && <Button label="Edit" variant="text" isCompact onPress={() => navigator.open('NoticeComposer', { noticeId })} />
+          canEdit && (
+            <Button
+              label="Edit"
+              variant="text"
+              isCompact
+              onPress={() => navigator.open('NoticeComposer', { noticeId })}
+            />
+          )
         )
       }
     >

@@ -56,7 +56,12 @@ export function NoticesScreen(): ReactElement {
         chips={
           <>
             <SortChip options={SORT_OPTIONS} value={input.sort} onChange={(sort) => change({ sort })} />
-            <OptionFilterChip label="Show" options={statusOptions} value={input.status} onChange={(status) => change({ status })} />
+            <OptionFilterChip
+              label="Show"
+              options={statusOptions}
+              value={input.status}
+              onChange={(status) => change({ status })}
+            />
             <RoomFilterChip roomId={input.roomId} onChange={change} />
           </>
         }

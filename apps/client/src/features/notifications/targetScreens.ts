@@ -5,4 +5,6 @@ import type { ScreenTarget } from '../../navigation/screenParams';
 export const TARGET_SCREENS: Record<NotificationTargetType, (targetId: string) => ScreenTarget> = {
   conversation: (conversationId) => ['Conversation', { conversationId }],
   document: (docId) => ['Document', { docId }],
+  form: (formId) => ['Form', { formId }],
+  notice: (noticeId) => ['Notice', { noticeId }],
 };

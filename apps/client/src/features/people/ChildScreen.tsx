@@ -17,6 +17,7 @@ import { Button } from '../../ui/Button';
 import { RowGroup } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
+import { ParentInputSection } from '../forms/ParentInputSection';
 import { useToday } from '../rooms/useToday';
 import { ArchiveButton } from './ArchiveButton';
 import { getRoomNames } from './describePerson';
@@ -36,7 +37,9 @@ function ChildProfile({ child, guardians }: RouteOutput<'getChild'>): ReactEleme
       <ProfileHeader
         name={getFullName(child)}
         subtitle={`${formatAge(child.birthDate, today)} · ${getRoomNames(profile, [child.roomId])}`}
-        isArchived={child.archived} subject={{ subjectType: 'child', subjectId: child.id }} photoId={child.photoId}
+        isArchived={child.archived}
+        subject={{ subjectType: 'child', subjectId: child.id }}
+        photoId={child.photoId}
       />
       {child.alertText !== '' && <Banner icon={TriangleAlert} tone="red" message={child.alertText} />}
       <RowGroup>
@@ -58,6 +61,7 @@ function ChildProfile({ child, guardians }: RouteOutput<'getChild'>): ReactEleme
         )}
       </RowGroup>
       <GuardianSection child={child} guardians={guardians} />
+      <ParentInputSection childId={child.id} />
       {profile.role === 'admin' && (
         <ArchiveButton
           name={getShortName(child)}

@@ -18,7 +18,9 @@ interface NameConfirmation {
 function listNamedChildren(text: string, children: ServiceChildName[], soleChildId?: string): ServiceChildName[] {
   // Asking once too often costs a tap, so a name that is also a common word counts too.
   const index = createNameIndex(children.map((child) => ({ ...child, ambiguousNames: [] })));
-  const ranges = findChildNameRanges(text, index).filter((range) => !range.children.some(({ id }) => id === soleChildId));
+  const ranges = findChildNameRanges(text, index).filter(
+    (range) => !range.children.some(({ id }) => id === soleChildId),
+  );
   return [...new Set(ranges.flatMap((range) => range.children))];
 }
 
@@ -31,7 +33,9 @@ export function useNameConfirmation(confirmLabel: string): NameConfirmation {
   async function confirmNames(text: string, soleChildId?: string): Promise<boolean> {
     // One room gives the children of its whole service.
     const roomIdsByServiceId = new Map(rooms.map((room) => [room.serviceId, room.id]));
-    const responses = await Promise.all([...roomIdsByServiceId.values()].map((roomId) => api.listNameCandidates({ roomId })));
+    const responses = await Promise.all(
+      [...roomIdsByServiceId.values()].map((roomId) => api.listNameCandidates({ roomId })),
+    );
     const children = responses.flatMap((response) => response.children);
     const names = listNamedChildren(text, children, soleChildId).map(getFullName);
     return names.length === 0 || new Promise((resolve) => setPrompt({ names, resolve }));

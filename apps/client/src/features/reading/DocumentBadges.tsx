@@ -1,7 +1,12 @@
-import { DOCUMENT_TYPE_LABELS, type DocumentStatus, type DocumentType } from '@childcare/core/documents/document.ts';
+import {
+  DOCUMENT_TYPE_LABELS,
+  type DocumentStatus,
+  type StoredDocumentType,
+} from '@childcare/core/documents/document.ts';
 import type { LucideIcon } from 'lucide-react-native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Eye from 'lucide-react-native/icons/eye';
+import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Lock from 'lucide-react-native/icons/lock';
 import Sun from 'lucide-react-native/icons/sun';
@@ -9,11 +14,12 @@ import type { ReactElement } from 'react';
 import { Badge } from '../../ui/Badge';
 import type { Tone } from '../../ui/tokens';
 
-export const DOCUMENT_TYPE_APPEARANCES: Record<DocumentType, { icon: LucideIcon; tone: Tone }> = {
+export const DOCUMENT_TYPE_APPEARANCES: Record<StoredDocumentType, { icon: LucideIcon; tone: Tone }> = {
   learning_story: { icon: BookOpen, tone: 'violet' },
   observation: { icon: Eye, tone: 'blue' },
   daily_update: { icon: Sun, tone: 'amber' },
   reflection: { icon: Lightbulb, tone: 'rose' },
+  parent_input: { icon: HeartHandshake, tone: 'green' },
 };
 
 export const DOCUMENT_STATUS_LABELS: Record<DocumentStatus, string> = {
@@ -23,7 +29,7 @@ export const DOCUMENT_STATUS_LABELS: Record<DocumentStatus, string> = {
   archived: 'Archived',
 };
 
-export function DocumentTypeBadge({ type }: { type: DocumentType }): ReactElement {
+export function DocumentTypeBadge({ type }: { type: StoredDocumentType }): ReactElement {
   return <Badge label={DOCUMENT_TYPE_LABELS[type]} {...DOCUMENT_TYPE_APPEARANCES[type]} />;
 }
 

@@ -1,14 +1,13 @@
-import { DOCUMENT_STATUSES, DOCUMENT_TYPE_LABELS, DOCUMENT_TYPES } from '@childcare/core/documents/document.ts';
+import { DOCUMENT_STATUSES, DOCUMENT_TYPE_LABELS, STORED_DOCUMENT_TYPES } from '@childcare/core/documents/document.ts';
 import { getFullName } from '@childcare/core/people/child.ts';
 import type { DocumentFilters, DocumentSort } from '@childcare/core/reading/documentFilters.ts';
-import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useRouteQuery } from '../../api/useRouteQuery';
 import { useProfile } from '../../app/contexts';
-import { Chip, ChipGroup, ChipScroller } from '../../ui/Chip';
+import { ChipGroup, ChipScroller } from '../../ui/Chip';
 import type { Option } from '../../ui/Choice';
 import { useLayout } from '../../ui/layout';
-import { OptionSheet } from '../../ui/Select';
+import { SortChip } from '../../ui/SortChip';
 import { useRoomChildren } from '../rooms/useRoomChildren';
 import { useRoomOptions } from '../rooms/useRoomOptions';
 import { DateRangeFilter } from './DateRangeFilter';
@@ -20,7 +19,7 @@ interface Props {
   onChange(changes: DocumentFilters): void;
 }
 
-const TYPE_OPTIONS = DOCUMENT_TYPES.map((value) => ({ value, label: DOCUMENT_TYPE_LABELS[value] }));
+const TYPE_OPTIONS = STORED_DOCUMENT_TYPES.map((value) => ({ value, label: DOCUMENT_TYPE_LABELS[value] }));
 const STATUS_OPTIONS = DOCUMENT_STATUSES.map((value) => ({ value, label: DOCUMENT_STATUS_LABELS[value] }));
 const SORT_OPTIONS: Option<DocumentSort>[] = [
   { value: 'date_descending', label: 'Newest first' },
@@ -28,30 +27,6 @@ const SORT_OPTIONS: Option<DocumentSort>[] = [
   { value: 'title_ascending', label: 'Title, A to Z' },
   { value: 'title_descending', label: 'Title, Z to A' },
 ];
-
-function SortChip({ filters: { sort = 'date_descending' }, onChange }: Props): ReactElement {
-  const [isOpen, setIsOpen] = useState(false);
-  const sortLabel = SORT_OPTIONS.find((option) => option.value === sort)?.label ?? '';
-  return (
-    <>
-      <Chip
-        icon={ArrowDownUp}
-        label={sort === 'date_descending' ? 'Sort' : sortLabel}
-        aria-label={`Sort: ${sortLabel}`}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <OptionSheet
-          label="Sort"
-          options={SORT_OPTIONS}
-          value={sort}
-          onChange={(value) => onChange({ sort: value })}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
-    </>
-  );
-}
 
 function ChildFilter({ filters, onChange }: Props): ReactElement {
   const { rooms } = useProfile();
@@ -142,7 +117,7 @@ export function DocumentFilterBar({ filters, onChange }: Props): ReactElement {
   const activeChips = chips.filter((chip) => chip.isActive);
   return (
     <ChipContainer key={activeChips.length}>
-      <SortChip filters={filters} onChange={onChange} />
+      <SortChip options={SORT_OPTIONS} value={filters.sort} onChange={(sort) => onChange({ sort })} />
       {[...activeChips, ...chips.filter((chip) => !chip.isActive)].map((chip) => chip.element)}
     </ChipContainer>
   );

@@ -38,7 +38,7 @@ function DocumentHeaderActions({ document }: { document: DocumentView }): ReactE
     <>
       {document.media.length > 0 && <DownloadMediaButton media={document.media} />}
       <ExportPdfButton docId={document.id} />
-      {document.staffDetails && <DocumentActions docId={document.id} />}
+      {document.staffDetails && document.type !== 'parent_input' && <DocumentActions docId={document.id} />}
     </>
   );
 }

@@ -18,6 +18,7 @@ import { CardsSkeleton } from '../../ui/Skeleton';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { WardDayCards } from '../attendance/WardDayCards';
+import { NoticeCard } from '../notices/NoticeRow';
 import { NotificationBell } from '../notifications/NotificationBell';
 import { getServiceName } from '../rooms/serviceDetails';
 import { TimelineCard } from './TimelineCard';
@@ -35,7 +36,10 @@ function TimelineList({ childId, search }: { childId: string | undefined; search
 
   function renderRow({ item: row }: { item: TimelineRow }): ReactElement {
     if (row.kind === 'document') {
-      return <TimelineCard document={row.document} timeZone={today.timeZone} />;
+      return <TimelineCard document={row} timeZone={today.timeZone} />;
+    }
+    if (row.kind === 'notice') {
+      return <NoticeCard notice={row} today={today} />;
     }
     return (
       <Text variant="heading" role="heading" aria-level={2} style={styles.dayHeading}>

@@ -13,5 +13,7 @@ export function RoomFilterChip({ roomId, onChange }: Props): ReactElement | null
   if (options.length < 2 && roomId === undefined) {
     return null;
   }
-  return <OptionFilterChip label="Room" options={options} value={roomId} onChange={(value) => onChange({ roomId: value })} />;
+  return (
+    <OptionFilterChip label="Room" options={options} value={roomId} onChange={(value) => onChange({ roomId: value })} />
+  );
 }

@@ -3,6 +3,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import Building from 'lucide-react-native/icons/building';
 import Camera from 'lucide-react-native/icons/camera';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import Megaphone from 'lucide-react-native/icons/megaphone';
 import TabletSmartphone from 'lucide-react-native/icons/tablet-smartphone';
 import type { ReactElement } from 'react';
 import { useProfile } from '../../app/contexts';
@@ -40,6 +41,9 @@ export function SettingsScreen(): ReactElement {
             icon={TabletSmartphone}
             onPress={() => navigator.open('SharedDevice')}
           />
+        )}
+        {profile.role === 'parent' && (
+          <ListRow title="Notices" icon={Megaphone} tone="amber" onPress={() => navigator.open('Notices')} />
         )}
         {profile.role === 'parent' && (
           <ListRow title="Photo consent" icon={Camera} tone="violet" onPress={() => navigator.open('PhotoConsent')} />

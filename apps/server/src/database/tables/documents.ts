@@ -1,4 +1,4 @@
-import type { DocumentStatus, DocumentType } from '@childcare/core/documents/document.ts';
+import type { DocumentStatus, DocumentType, StoredDocumentType } from '@childcare/core/documents/document.ts';
 import type { MediaKind, UploadState } from '@childcare/core/media/media.ts';
 import type { RichText } from '@childcare/core/richText/richText.ts';
 import type { TemplateSection } from '@childcare/core/templates/template.ts';
@@ -38,7 +38,7 @@ export interface DocumentTables {
     roomId: string | null;
     authorId: string;
     templateId: string | null;
-    type: DocumentType;
+    type: StoredDocumentType;
     status: DocumentStatus;
     title: string;
     body: JSONColumnType<RichText>;

@@ -1,4 +1,5 @@
 import type { RouteOutput } from '@childcare/core/api/routes.ts';
+import type { DocumentType } from '@childcare/core/documents/document.ts';
 import type { DocumentLink, EditableDocument } from '@childcare/core/documents/editableDocument.ts';
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
@@ -71,7 +72,9 @@ async function listEditableDocuments(context: ActorContext, docIds: string[]): P
       ).as('mediaRows'),
     ])
     .where(isAnyOf('document.id', docIds))
+    .where('type', '<>', 'parent_input')
     .orderBy('updatedAt', 'desc')
+    .$narrowType<{ type: DocumentType }>()
     .execute();
 
   return rows.map(

@@ -1,3 +1,4 @@
+import type { StoredDocumentType } from '@childcare/core/documents/document.ts';
 import {
   isActionPermitted,
   isActionValidForStatus,
@@ -13,6 +14,7 @@ import type { ActorContext } from '../../http/handler.ts';
 
 export interface LockedDocument extends DocumentState, CheckedContent {
   id: string;
+  type: StoredDocumentType;
   version: number;
   publishedAt: Date | null;
 }
@@ -21,7 +23,7 @@ export interface LockedDocument extends DocumentState, CheckedContent {
 export async function lockDocument({ database, actor }: ActorContext, docId: string): Promise<LockedDocument> {
   const row = await database
     .selectFrom('document')
-    .select(['id', 'status', 'version', 'authorId', 'roomId', 'staffOnly', 'title', 'body', 'publishedAt'])
+    .select(['id', 'type', 'status', 'version', 'authorId', 'roomId', 'staffOnly', 'title', 'body', 'publishedAt'])
     .select((eb) => eb.parens(isDocumentVisible(actor)).as('isVisible'))
     .where('id', '=', docId)
     .where('orgId', '=', actor.orgId)
@@ -43,7 +45,7 @@ export function requireVersion(document: LockedDocument, expectedVersion: number
 }
 
 export function requireAction(action: DocumentAction, actor: Actor, document: LockedDocument): void {
-  if (!isActionPermitted(action, actor, document)) {
+  if (document.type === 'parent_input' || !isActionPermitted(action, actor, document)) {
     throw new ForbiddenError(`the caller may not ${action} docId ${document.id}`);
   }
   if (!isActionValidForStatus(action, document)) {

@@ -42,7 +42,9 @@ export const CHILD_NAME_SORT: SortDefinition = {
   type: 'text',
 };
 
-export function selectResponses(database: Database): SelectQueryBuilder<Tables, 'formAssignment' | 'child', ResponseRow> {
+export function selectResponses(
+  database: Database,
+): SelectQueryBuilder<Tables, 'formAssignment' | 'child', ResponseRow> {
   const child = sql<TaggedChild>`json_build_object(
     'id', child.id, 'firstName', child.first_name, 'lastName', child.last_name, 'preferredName', child.preferred_name
   )`;

@@ -85,7 +85,11 @@ test('reminds once when each job runs concurrently and again after the clock is 
   const { countRemindersAt, form } = await createPendingForm({ dueInMs: 72 * HOUR_MS });
   const runTwice = (job) => Promise.all([1, 2].map(() => job.run(createContext(server.dependencies), form)));
 
-  for (const [offsetMs, job] of [[-48 * HOUR_MS, sendAdvanceReminderJob], [0, markFormOverdueJob], [-47 * HOUR_MS, sendAdvanceReminderJob]]) {
+  for (const [offsetMs, job] of [
+    [-48 * HOUR_MS, sendAdvanceReminderJob],
+    [0, markFormOverdueJob],
+    [-47 * HOUR_MS, sendAdvanceReminderJob],
+  ]) {
     await server.clock.setTime(Date.parse(form.dueAt) + offsetMs);
     await runTwice(job);
   }

@@ -48,18 +48,21 @@ function createReminderJob(
   };
 }
 
-export const sendAdvanceReminderJob = createReminderJob('send-advance-form-reminder', async (context, formId, dueAt) => {
-  // After an outage that lasted past dueAt, the due reminder is enough.
-  if (context.now >= dueAt) {
-    return;
-  }
-  const assignments = await markReminded(context, formId)
-    .set({ hasAdvanceReminder: true })
-    .where('hasAdvanceReminder', '=', false)
-    .where('createdAt', '<=', subHours(dueAt, ADVANCE_REMINDER_HOURS))
-    .execute();
-  await notifyGuardians(context, formId, 'due_soon', assignments);
-});
+export const sendAdvanceReminderJob = createReminderJob(
+  'send-advance-form-reminder',
+  async (context, formId, dueAt) => {
+    // After an outage that lasted past dueAt, the due reminder is enough.
+    if (context.now >= dueAt) {
+      return;
+    }
+    const assignments = await markReminded(context, formId)
+      .set({ hasAdvanceReminder: true })
+      .where('hasAdvanceReminder', '=', false)
+      .where('createdAt', '<=', subHours(dueAt, ADVANCE_REMINDER_HOURS))
+      .execute();
+    await notifyGuardians(context, formId, 'due_soon', assignments);
+  },
+);
 
 export const markFormOverdueJob = createReminderJob('mark-form-overdue', async (context, formId) => {
   await context.database
@@ -75,7 +78,11 @@ export const markFormOverdueJob = createReminderJob('mark-form-overdue', async (
   await notifyGuardians(context, formId, 'due', assignments);
 });
 
-export async function scheduleReminders({ database, jobQueue, now }: Context, formId: string, dueAt: Date): Promise<void> {
+export async function scheduleReminders(
+  { database, jobQueue, now }: Context,
+  formId: string,
+  dueAt: Date,
+): Promise<void> {
   const data = { formId, dueAt: dueAt.toISOString() };
   const advanceReminderAt = subHours(dueAt, ADVANCE_REMINDER_HOURS);
   if (advanceReminderAt >= now) {

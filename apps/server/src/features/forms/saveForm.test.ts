@@ -8,7 +8,13 @@ import {
   TEXT_FIELD,
 } from '@childcare/test-support/factories/forms.ts';
 import { listPushes, registerPushToken } from '@childcare/test-support/factories/notifications.ts';
-import { createChild, createEducator, createParent, createRoom, createTwoFamilies } from '@childcare/test-support/factories/people.ts';
+import {
+  createChild,
+  createEducator,
+  createParent,
+  createRoom,
+  createTwoFamilies,
+} from '@childcare/test-support/factories/people.ts';
 import { setUpTestServer } from '@childcare/test-support/setUpTestServer.ts';
 import { expect, test } from '@jest/globals';
 import { randomUUID } from 'node:crypto';
@@ -53,18 +59,29 @@ test('skips restricted and archived guardians', async () => {
   await createParent(server, { children: [fixture.ownChild], name: 'Restricted', guardianship: { restricted: true } });
   await createParent(server, { children: [fixture.ownChild], name: 'Archived', archived: true });
 
-  const result = await server.createApiClient(fixture.educator).saveForm(buildFormInput(server, { room: fixture.room }));
+  const result = await server
+    .createApiClient(fixture.educator)
+    .saveForm(buildFormInput(server, { room: fixture.room }));
 
   expect(result).toEqual({ addedAssignmentCount: 2 });
 });
 
 test('shows an educator only the answers of their own rooms', async () => {
   const fixture = await createTwoRooms();
-  const form = await sendForm(server, { educator: fixture.admin }, { scope: 'service', scopeIds: [fixture.service.id] });
+  const form = await sendForm(
+    server,
+    { educator: fixture.admin },
+    { scope: 'service', scopeIds: [fixture.service.id] },
+  );
   await answerForm(server, fixture.otherRoomParent, form);
   const api = server.createApiClient(fixture.educator);
 
-  expect(await api.getForm({ formId: form.formId })).toMatchObject({ assignmentCount: 2, submittedCount: 0, totals: [], isFrozen: true });
+  expect(await api.getForm({ formId: form.formId })).toMatchObject({
+    assignmentCount: 2,
+    submittedCount: 0,
+    totals: [],
+    isFrozen: true,
+  });
   expect(await (await api.exportFormCsv({ formId: form.formId })).text()).not.toContain('Jo Singh');
 });
 
@@ -86,7 +103,11 @@ test.each([
   ['51 questions', { fields: Array.from({ length: 51 }, () => ({ ...TEXT_FIELD, id: randomUUID() })) }, 'fields'],
   ['a repeated field id', { fields: [TEXT_FIELD, TEXT_FIELD] }, 'fields'],
   ['a blank question', { fields: [{ ...TEXT_FIELD, label: ' ' }] }, 'fields[0].label'],
-  ['21 choices', { fields: [{ ...CHOICE_FIELD, choices: Array.from({ length: 21 }, (_, index) => `${index}`) }] }, 'fields[0].choices'],
+  [
+    '21 choices',
+    { fields: [{ ...CHOICE_FIELD, choices: Array.from({ length: 21 }, (_, index) => `${index}`) }] },
+    'fields[0].choices',
+  ],
   ['a repeated choice', { fields: [{ ...CHOICE_FIELD, choices: ['Red', 'Red '] }] }, 'fields[0].choices'],
 ])('refuses %s and stores nothing', async (_, values, expectedPath) => {
   const fixture = await createTwoFamilies(server);
@@ -103,7 +124,9 @@ test('freezes the fields once anyone has answered', async () => {
   await answerForm(server, fixture.parent, form);
   const api = server.createApiClient(fixture.educator);
 
-  await expect(api.saveForm({ ...form, fields: form.fields.toReversed() })).rejects.toMatchObject({ code: 'form_frozen' });
+  await expect(api.saveForm({ ...form, fields: form.fields.toReversed() })).rejects.toMatchObject({
+    code: 'form_frozen',
+  });
   await expect(api.deleteForm({ formId: form.formId })).rejects.toMatchObject({ code: 'form_frozen' });
 });
 
@@ -143,7 +166,8 @@ test('searches and filters the staff list', async () => {
   await sendForm(server, fixture, { title: 'Café excursion', dueInMs: HOUR_MS });
   await sendForm(server, { educator: fixture.admin, room: fixture.otherRoom }, { title: 'Sleep routines' });
   await server.advanceClock(HOUR_MS);
-  const listTitles = async (input) => (await server.createApiClient(fixture.admin).listForms(input)).items.map((form) => form.title);
+  const listTitles = async (input) =>
+    (await server.createApiClient(fixture.admin).listForms(input)).items.map((form) => form.title);
 
   expect(await listTitles({ search: 'cafe' })).toEqual(['Café excursion']);
   expect(await listTitles({ status: 'past_due' })).toEqual(['Café excursion']);

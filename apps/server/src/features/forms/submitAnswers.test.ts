@@ -69,7 +69,9 @@ test('refuses different answers after a submission', async () => {
   const { form, parent } = await createAssignedForm();
   await answerForm(server, parent, form);
 
-  await expect(answerForm(server, parent, form, { yesNo: 'No' })).rejects.toMatchObject({ code: 'form_already_answered' });
+  await expect(answerForm(server, parent, form, { yesNo: 'No' })).rejects.toMatchObject({
+    code: 'form_already_answered',
+  });
 });
 
 test('accepts an overdue form', async () => {
@@ -96,7 +98,11 @@ test('hides answers from the child’s other guardian', async () => {
   const api = server.createApiClient(await createParent(server, { children: [fixture.ownChild], name: 'Jess Walker' }));
   const { id: assignmentId, docId } = await answerForm(server, fixture.parent, await sendForm(server, fixture));
 
-  const refusals = await Promise.allSettled([api.getAssignment({ assignmentId }), api.getDocument({ docId }), api.exportDocumentPdf({ docId })]);
+  const refusals = await Promise.allSettled([
+    api.getAssignment({ assignmentId }),
+    api.getDocument({ docId }),
+    api.exportDocumentPdf({ docId }),
+  ]);
 
   expect(refusals.map((refusal) => refusal.reason?.status)).toEqual([403, 403, 403]);
   expect((await api.listAssignments({})).items).toMatchObject([{ status: 'pending', answers: [] }]);
@@ -139,7 +145,9 @@ test('exports CSV with a byte order mark, and with formulas and line breaks as t
 
   const response = await staffApi.exportFormCsv({ formId: form.formId });
 
-  const rows = Buffer.from(await response.arrayBuffer()).toString().split('\r\n');
+  const rows = Buffer.from(await response.arrayBuffer())
+    .toString()
+    .split('\r\n');
   expect(rows.map((row) => row.replace(/\d{4}-\d\d-\d\d \d\d:\d\d/, 'TIME'))).toEqual([
     `\ufeff"Child","Room","Guardian","Status","Answered at","${TEXT_FIELD.label}","${CHOICE_FIELD.label}","${YES_NO_FIELD.label}"`,
     `"'=SUM(A1) Nguyễn\nSmith","Possums","Sam Walker","Answered","TIME","'@cmd, ""quoted"" <script>","Early numbers","Yes"`,

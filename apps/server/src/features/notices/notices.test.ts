@@ -1,7 +1,14 @@
 import { createPublishedDocument } from '@childcare/test-support/factories/documents.ts';
 import { postNotice } from '@childcare/test-support/factories/notices.ts';
 import { listMails, listPushes, registerPushToken } from '@childcare/test-support/factories/notifications.ts';
-import { createChild, createEducator, createParent, createRoom, createTwoFamilies, insertRow } from '@childcare/test-support/factories/people.ts';
+import {
+  createChild,
+  createEducator,
+  createParent,
+  createRoom,
+  createTwoFamilies,
+  insertRow,
+} from '@childcare/test-support/factories/people.ts';
 import { setUpTestServer } from '@childcare/test-support/setUpTestServer.ts';
 import { expect, test } from '@jest/globals';
 import { sql } from 'kysely';
@@ -27,7 +34,11 @@ test('shows a notice to the families whose rooms are in its scope', async () => 
   const otherRoomParent = await createParentInNewRoom(fixture.service);
   const otherServiceParent = await createParentInNewRoom(await createOtherService(fixture));
   const unlinkedParent = await createParent(server, { children: [], orgId: fixture.organisation.id });
-  for (const [scope, { id }] of [['room', fixture.room], ['service', fixture.service], ['org', fixture.organisation]]) {
+  for (const [scope, { id }] of [
+    ['room', fixture.room],
+    ['service', fixture.service],
+    ['org', fixture.organisation],
+  ]) {
     await postNotice(server, fixture, { scope, scopeId: id, title: scope });
   }
 
@@ -63,7 +74,9 @@ test('stores one unedited notice when the request is repeated', async () => {
   await postNotice(server, fixture, notice);
 
   expect(await listTitles(fixture.parent)).toHaveLength(1);
-  expect(await server.createApiClient(fixture.parent).getNotice({ noticeId: notice.noticeId })).toMatchObject({ editedAt: null });
+  expect(await server.createApiClient(fixture.parent).getNotice({ noticeId: notice.noticeId })).toMatchObject({
+    editedAt: null,
+  });
 });
 
 test('refuses an edit and a withdrawal by a colleague of the author', async () => {
@@ -95,7 +108,10 @@ test('counts each reader once, for staff only', async () => {
 
   await Promise.all([api.markNoticeRead({ noticeId }), api.markNoticeRead({ noticeId })]);
 
-  expect(await server.createApiClient(fixture.educator).getNotice({ noticeId })).toMatchObject({ readCount: 1, unreadCount: 1 });
+  expect(await server.createApiClient(fixture.educator).getNotice({ noticeId })).toMatchObject({
+    readCount: 1,
+    unreadCount: 1,
+  });
   expect(await api.getNotice({ noticeId })).toMatchObject({ isRead: true, readCount: null, unreadCount: null });
 });
 
@@ -160,6 +176,10 @@ test('notifies 10,000 parents of one notice', async () => {
 
   const { noticeId } = await postNotice(server, fixture, { scope: 'org', scopeId: orgId });
 
-  const notifications = await server.database.selectFrom('notification').select('id').where('targetId', '=', noticeId).execute();
+  const notifications = await server.database
+    .selectFrom('notification')
+    .select('id')
+    .where('targetId', '=', noticeId)
+    .execute();
   expect(notifications).toHaveLength(10_000);
 });

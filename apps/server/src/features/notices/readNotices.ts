@@ -2,7 +2,13 @@ import type { RouteInput, RouteOutput } from '@childcare/core/api/routes.ts';
 import type { Notice, NoticeSummary } from '@childcare/core/notices/notice.ts';
 import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { Viewer } from '../../access/actor.ts';
-import { canEditNotice, isNoticeRecipient, isNoticeVisible, reachesRooms, selectScopeIds } from '../../access/notices.ts';
+import {
+  canEditNotice,
+  isNoticeRecipient,
+  isNoticeVisible,
+  reachesRooms,
+  selectScopeIds,
+} from '../../access/notices.ts';
 import { isAnyOf, requireVisibleRow, type Predicate } from '../../access/predicate.ts';
 import { requireRoom } from '../../access/rooms.ts';
 import type { Tables } from '../../database/database.ts';
@@ -97,7 +103,9 @@ export async function listTimelineNotices(
   context: ActorContext,
   { childIds, search, before }: TimelineRange,
 ): Promise<NoticeSummary[]> {
-  const scopeIds = selectScopeIds(sql<SqlBool>`room.id in (select room_id from child where ${isAnyOf('child.id', childIds)})`);
+  const scopeIds = selectScopeIds(
+    sql<SqlBool>`room.id in (select room_id from child where ${isAnyOf('child.id', childIds)})`,
+  );
   const isBefore = before ? sql`(notice.created_at, notice.id) < (${before.publishedAt}, ${before.id})` : sql`true`;
   // One index range per scope; the outer query merges them.
   const pageNoticeIds = sql<string>`(

@@ -40,7 +40,10 @@ async function updateNotice(context: ActorContext, noticeId: string, content: No
     throw new ConflictError('notice_withdrawn', `noticeId ${noticeId} is withdrawn`);
   }
   if (notice.scopeId !== scopeId) {
-    throw new ConflictError('notice_scope_frozen', `scopeId ${scopeId} does not match stored scopeId ${notice.scopeId}`);
+    throw new ConflictError(
+      'notice_scope_frozen',
+      `scopeId ${scopeId} does not match stored scopeId ${notice.scopeId}`,
+    );
   }
   const editedAt = notice.title === title && notice.body === body ? notice.editedAt : now;
   await database.updateTable('notice').set({ title, body, isImportant, editedAt }).where('id', '=', noticeId).execute();
@@ -49,7 +52,10 @@ async function updateNotice(context: ActorContext, noticeId: string, content: No
   }
 }
 
-export async function saveNotice(context: ActorContext, { noticeId, ...content }: RouteInput<'saveNotice'>): Promise<object> {
+export async function saveNotice(
+  context: ActorContext,
+  { noticeId, ...content }: RouteInput<'saveNotice'>,
+): Promise<object> {
   const { database, actor, now } = context;
   await requireNoticeScope(context, content);
   const insertedRow = await database
@@ -62,7 +68,10 @@ export async function saveNotice(context: ActorContext, { noticeId, ...content }
   return {};
 }
 
-export async function withdrawNotice(context: ActorContext, { noticeId }: RouteInput<'withdrawNotice'>): Promise<object> {
+export async function withdrawNotice(
+  context: ActorContext,
+  { noticeId }: RouteInput<'withdrawNotice'>,
+): Promise<object> {
   await requireEditableNotice(context, noticeId);
   const withdrawnRow = await context.database
     .updateTable('notice')
@@ -77,7 +86,10 @@ export async function withdrawNotice(context: ActorContext, { noticeId }: RouteI
   return {};
 }
 
-export async function markNoticeRead(context: ActorContext, { noticeId }: RouteInput<'markNoticeRead'>): Promise<object> {
+export async function markNoticeRead(
+  context: ActorContext,
+  { noticeId }: RouteInput<'markNoticeRead'>,
+): Promise<object> {
   const { database, actor, now } = context;
   await requireNotice(context, noticeId);
   const insertedRow = await database

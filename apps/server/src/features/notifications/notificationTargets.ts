@@ -3,6 +3,8 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Viewer } from '../../access/actor.ts';
 import { isConversationVisible } from '../../access/conversations.ts';
 import { isDocumentVisible } from '../../access/documents.ts';
+import { isAssignmentVisible } from '../../access/forms.ts';
+import { isNoticeVisible } from '../../access/notices.ts';
 import { isAnyOf } from '../../access/predicate.ts';
 
 interface TargetDefinition {
@@ -37,6 +39,17 @@ export const NOTIFICATION_TARGETS: Record<NotificationTargetType, TargetDefiniti
     selectSubject: (viewer) => sql`
       select ${selectDocumentSubject(viewer)} from document
       where document.id = notification.target_id and ${isDocumentVisible(viewer)}`,
+  },
+  form: {
+    getPath: (formId) => `forms/${formId}`,
+    selectSubject: (viewer) => sql`
+      select form.title from form where form.id = notification.target_id
+        and exists (select from form_assignment where form_id = form.id and ${isAssignmentVisible(viewer)})`,
+  },
+  notice: {
+    getPath: (noticeId) => `notices/${noticeId}`,
+    selectSubject: (viewer) => sql`
+      select notice.title from notice where notice.id = notification.target_id and ${isNoticeVisible(viewer)}`,
   },
 };
 

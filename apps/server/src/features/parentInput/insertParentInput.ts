@@ -14,7 +14,10 @@ export interface ParentInput {
  * Stores a guardian's words as a published document, so that lists, search, reports and exports include them.
  * It is `staffOnly`, which keeps it from the child's other guardians. The caller has checked access to `childId`.
  */
-export async function insertParentInput(context: ActorContext, { docId, childId, title, body }: ParentInput): Promise<void> {
+export async function insertParentInput(
+  context: ActorContext,
+  { docId, childId, title, body }: ParentInput,
+): Promise<void> {
   const { database, actor, now } = context;
   const { roomId, timeZone } = await database
     .selectFrom('child')

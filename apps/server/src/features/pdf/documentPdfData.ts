@@ -1,4 +1,4 @@
-import { DOCUMENT_TYPE_LABELS, type DocumentType } from '@childcare/core/documents/document.ts';
+import { DOCUMENT_TYPE_LABELS, type StoredDocumentType } from '@childcare/core/documents/document.ts';
 import type { MediaView } from '@childcare/core/media/media.ts';
 import type { DocumentView } from '@childcare/core/reading/documentView.ts';
 import type { RichText } from '@childcare/core/richText/richText.ts';
@@ -15,7 +15,7 @@ export interface PdfPhoto {
 /** What templates/document.typ reads. It has no staff notes, so that staff can hand any export to a family. */
 export interface DocumentPdfData {
   serviceName: string;
-  type: DocumentType;
+  type: StoredDocumentType;
   typeLabel: string;
   title: string;
   date: string;

@@ -1,6 +1,7 @@
 import { idField, timestampField } from '@childcare/core/api/fields.ts';
 import type { RouteInput, RouteOutput } from '@childcare/core/api/routes.ts';
 import { createExcerpt } from '@childcare/core/reading/createExcerpt.ts';
+import type { TimelineEntry } from '@childcare/core/reading/timelineEntry.ts';
 import { sql, type NotNull, type SqlBool } from 'kysely';
 import { object } from 'yup';
 import { requireChildren } from '../../access/children.ts';
@@ -9,12 +10,18 @@ import { selectFamilyCandidates } from '../../access/familyProjection.ts';
 import { createPage, decodeCursor, PAGE_SIZE } from '../../database/paging.ts';
 import type { ActorContext } from '../../http/handler.ts';
 import { mapMediaView } from '../media/mapMediaView.ts';
+import { listTimelineNotices } from '../notices/readNotices.ts';
 import { mapDocumentSummary, selectDocumentSummaries } from './documentSummary.ts';
 import { getReadableContent, uploadedMedia } from './readableContent.ts';
 import { matchesSearch } from './search.ts';
 
 const MAX_CARD_MEDIA_COUNT = 3;
 const sortKeySchema = object({ publishedAt: timestampField(), id: idField() });
+
+/** The same order as in SQL: ISO instants and UUIDs both sort as text. */
+function compareNewestFirst(first: TimelineEntry, second: TimelineEntry): number {
+  return first.publishedAt + first.id < second.publishedAt + second.id ? 1 : -1;
+}
 
 export async function listTimeline(
   context: ActorContext,
@@ -24,13 +31,14 @@ export async function listTimeline(
   if (childId !== undefined) {
     await requireChildren(context, [childId]);
   }
+  const childIds = childId === undefined ? actor.childIds : [childId];
   const sortKey = decodeCursor(cursor, sortKeySchema);
   const isAfterCursor = sortKey
     ? sql<SqlBool>`(tag.published_at, tag.doc_id) < (${sortKey.publishedAt}, ${sortKey.id})`
     : sql<SqlBool>`tag.published_at is not null`;
   // One index range per child; the outer query merges them.
   const pageDocIds = sql<string>`(
-    select child_page.doc_id from unnest(${childId === undefined ? actor.childIds : [childId]}::uuid[]) as ward (id),
+    select child_page.doc_id from unnest(${childIds}::uuid[]) as ward (id),
     lateral (
       select tag.doc_id from document_child as tag join document on document.id = tag.doc_id
       where tag.child_id = ward.id and ${isAfterCursor} and ${isDocumentVisible(actor)} and ${matchesSearch(actor, search)}
@@ -47,12 +55,12 @@ export async function listTimeline(
     .$narrowType<{ publishedAt: NotNull }>()
     .execute();
 
-  const page = createPage(rows, ({ publishedAt, id }) => ({ publishedAt, id }));
-  const items = page.items.map((row) => {
+  const documents = rows.map((row): TimelineEntry => {
     const { title, body, media } = getReadableContent(actor, row);
     const visualMedia = media.filter((item) => item.kind !== 'file');
     return {
       ...mapDocumentSummary(row),
+      kind: 'document',
       title,
       excerpt: createExcerpt(body),
       media: visualMedia.slice(0, MAX_CARD_MEDIA_COUNT).map((item) => mapMediaView(context, item)),
@@ -60,5 +68,7 @@ export async function listTimeline(
       publishedAt: row.publishedAt.toISOString(),
     };
   });
-  return { items, nextCursor: page.nextCursor };
+  const notices = await listTimelineNotices(context, { childIds, search, before: sortKey });
+  const entries = [...documents, ...notices.map((notice): TimelineEntry => ({ ...notice, kind: 'notice' }))];
+  return createPage(entries.toSorted(compareNewestFirst), ({ publishedAt, id }) => ({ publishedAt, id }));
 }

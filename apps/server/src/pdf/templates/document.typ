@@ -8,6 +8,7 @@
   observation: tones.blue,
   daily_update: tones.amber,
   reflection: tones.rose,
+  parent_input: tones.green,
 )
 
 #let outcome-card(outcome) = block(

@@ -67,7 +67,9 @@ export function AnswerForm({ assignment, failedEntry }: Props): ReactElement {
       actions={<AssignmentBadge {...assignment} />}
       footer={
         <>
-          {hasPressedSend && errorCount > 0 && <FieldError message={`Check ${formatCount(errorCount, 'question')} above`} />}
+          {hasPressedSend && errorCount > 0 && (
+            <FieldError message={`Check ${formatCount(errorCount, 'question')} above`} />
+          )}
           <Button label="Send answers" disabled={!canWrite} isLoading={submission.isPending} onPress={sendAnswers} />
         </>
       }
@@ -78,9 +80,18 @@ export function AnswerForm({ assignment, failedEntry }: Props): ReactElement {
         details={[`About ${getShortName(assignment.child)}`, formatCount(fields.length, 'question')]}
       />
       {failedEntry && (
-        <Banner icon={CircleAlert} tone="red" message={`Not sent. ${getErrorCodeMessage(failedEntry.errorCode ?? '')}`} />
+        <Banner
+          icon={CircleAlert}
+          tone="red"
+          message={`Not sent. ${getErrorCodeMessage(failedEntry.errorCode ?? '')}`}
+        />
       )}
-      <QuestionList fields={fields} answers={answers} errors={hasPressedSend ? errors : undefined} onChange={changeAnswers} />
+      <QuestionList
+        fields={fields}
+        answers={answers}
+        errors={hasPressedSend ? errors : undefined}
+        onChange={changeAnswers}
+      />
     </Screen>
   );
 }

@@ -28,7 +28,11 @@ export function AssignmentRow({ assignment }: { assignment: Assignment }): React
       onPress={() => navigator.open('FormAssignment', { assignmentId: assignment.id })}
     >
       <Row wraps gap={4} style={{ marginTop: 6 }}>
-        {entry && !isAnswered ? <PendingBadge hasFailed={entry.status === 'failed'} /> : <AssignmentBadge {...assignment} />}
+        {entry && !isAnswered ? (
+          <PendingBadge hasFailed={entry.status === 'failed'} />
+        ) : (
+          <AssignmentBadge {...assignment} />
+        )}
         {isStarted && <Badge label="Started" />}
       </Row>
     </ListRow>

@@ -39,14 +39,28 @@ export function AssignmentsScreen(): ReactElement {
         chips={
           <>
             <SortChip options={SORT_OPTIONS} value={input.sort} onChange={(sort) => change({ sort })} />
-            <OptionFilterChip label="Status" options={STATUS_OPTIONS} value={input.status} onChange={(status) => change({ status })} />
+            <OptionFilterChip
+              label="Status"
+              options={STATUS_OPTIONS}
+              value={input.status}
+              onChange={(status) => change({ status })}
+            />
             {childOptions.length > 1 && (
-              <OptionFilterChip label="Child" options={childOptions} value={input.childId} onChange={(childId) => change({ childId })} />
+              <OptionFilterChip
+                label="Child"
+                options={childOptions}
+                value={input.childId}
+                onChange={(childId) => change({ childId })}
+              />
             )}
           </>
         }
         emptyState={
-          <EmptyState icon={ClipboardList} title="No forms yet" message="When the educators have questions for you, they will appear here." />
+          <EmptyState
+            icon={ClipboardList}
+            title="No forms yet"
+            message="When the educators have questions for you, they will appear here."
+          />
         }
         renderRow={(assignment) => <AssignmentRow assignment={assignment} />}
       />

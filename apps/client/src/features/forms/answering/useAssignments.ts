@@ -21,5 +21,6 @@ export function useUnansweredFormCount(): number {
   const { userId, role } = useProfile();
   const entries = useOutboxEntries('submitAnswers').filter((entry) => entry.status !== 'failed');
   useLiveRoutes(role === 'parent' ? [`user:${userId}`] : [], ASSIGNMENT_ROUTE_NAMES);
-  return useUnansweredAssignments().filter(({ id }) => !entries.some((entry) => entry.input.assignmentId === id)).length;
+  return useUnansweredAssignments().filter(({ id }) => !entries.some((entry) => entry.input.assignmentId === id))
+    .length;
 }

@@ -42,7 +42,12 @@ function QuestionEditors({ form: { control } }: Props): ReactElement {
         />
       ))}
       {fields.length < MAX_FIELD_COUNT ? (
-        <Button label="Add a question" icon={Plus} variant="secondary" onPress={() => append(createField(device.createId(), 'text'))} />
+        <Button
+          label="Add a question"
+          icon={Plus}
+          variant="secondary"
+          onPress={() => append(createField(device.createId(), 'text'))}
+        />
       ) : (
         <Text color="textSecondary">A form can have {MAX_FIELD_COUNT} questions at most.</Text>
       )}
@@ -59,10 +64,22 @@ export function BuilderFields({ form, isNew, isFrozen }: Props): ReactElement {
       <FormTextField control={control} name="title" label="Title" placeholder="Goals for this term" />
       <Section
         title="Questions"
-        action={<Button label="Preview" icon={Eye} variant="text" isCompact onPress={() => setPreviewedDraft(form.getValues())} />}
+        action={
+          <Button
+            label="Preview"
+            icon={Eye}
+            variant="text"
+            isCompact
+            onPress={() => setPreviewedDraft(form.getValues())}
+          />
+        }
       >
         {isFrozen ? (
-          <Banner icon={Lock} tone="neutral" message="Someone has answered, so the questions can’t change. Copy the form to ask different ones." />
+          <Banner
+            icon={Lock}
+            tone="neutral"
+            message="Someone has answered, so the questions can’t change. Copy the form to ask different ones."
+          />
         ) : (
           <QuestionEditors form={form} />
         )}

@@ -48,5 +48,7 @@ export function FormBuilderScreen({ formId, sourceFormId, draftId }: Props): Rea
   }
   const dueDate = formatTime(query.data.dueAt, today.timeZone, 'yyyy-MM-dd');
   const dueTime = formatTime(query.data.dueAt, today.timeZone, 'HH:mm');
-  return <SentFormEditor formId={formId} initialDraft={{ ...draft, dueDate, dueTime }} isFrozen={query.data.isFrozen} />;
+  return (
+    <SentFormEditor formId={formId} initialDraft={{ ...draft, dueDate, dueTime }} isFrozen={query.data.isFrozen} />
+  );
 }

@@ -17,7 +17,11 @@ export function PreviewSheet({ draft, onClose }: { draft: FormDraft; onClose(): 
   }));
   return (
     <Sheet title="Preview" subtitle="What families will see. Nothing here is saved." isTall onClose={onClose}>
-      <FormHeading title={draft.title.trim() || 'Untitled form'} personName={name} details={[formatCount(fields.length, 'question')]} />
+      <FormHeading
+        title={draft.title.trim() || 'Untitled form'}
+        personName={name}
+        details={[formatCount(fields.length, 'question')]}
+      />
       <QuestionList fields={fields} answers={answers} onChange={setAnswers} />
     </Sheet>
   );

@@ -39,7 +39,9 @@ function ChoicesEditor({ questionName, value: choices, onChange, error }: Choice
               isLabelHidden
               placeholder={`Choice ${index + 1}`}
               value={choice}
-              onChangeText={(text) => onChange(choices.map((other, otherIndex) => (otherIndex === index ? text : other)))}
+              onChangeText={(text) =>
+                onChange(choices.map((other, otherIndex) => (otherIndex === index ? text : other)))
+              }
             />
           </Column>
           <IconButton
@@ -77,8 +79,18 @@ export function QuestionEditor({ control, index, questionCount, onMove, onRemove
         <Text variant="label" color="textSecondary" style={{ flex: 1 }}>
           {name}
         </Text>
-        <IconButton icon={ArrowUp} label={`${name}, move up`} disabled={index === 0} onPress={() => onMove(index - 1)} />
-        <IconButton icon={ArrowDown} label={`${name}, move down`} disabled={index === questionCount - 1} onPress={() => onMove(index + 1)} />
+        <IconButton
+          icon={ArrowUp}
+          label={`${name}, move up`}
+          disabled={index === 0}
+          onPress={() => onMove(index - 1)}
+        />
+        <IconButton
+          icon={ArrowDown}
+          label={`${name}, move down`}
+          disabled={index === questionCount - 1}
+          onPress={() => onMove(index + 1)}
+        />
         <IconButton
           icon={Trash}
           label={`${name}, remove`}
@@ -86,7 +98,13 @@ export function QuestionEditor({ control, index, questionCount, onMove, onRemove
           onPress={label ? () => setIsConfirmingRemoval(true) : onRemove}
         />
       </Row>
-      <FormTextField control={control} name={`fields.${index}.label`} label={name} isLabelHidden placeholder="What would you like to ask?" />
+      <FormTextField
+        control={control}
+        name={`fields.${index}.label`}
+        label={name}
+        isLabelHidden
+        placeholder="What would you like to ask?"
+      />
       <FormField control={control} name={`fields.${index}.type`}>
         {({ value, onChange }) => (
           <ChipGroup>
@@ -109,7 +127,9 @@ export function QuestionEditor({ control, index, questionCount, onMove, onRemove
         </FormField>
       )}
       <FormField control={control} name={`fields.${index}.isRequired`}>
-        {({ value, onChange }) => <Choice role="checkbox" label="Required" isChecked={value} onPress={() => onChange(!value)} />}
+        {({ value, onChange }) => (
+          <Choice role="checkbox" label="Required" isChecked={value} onPress={() => onChange(!value)} />
+        )}
       </FormField>
       {isConfirmingRemoval && (
         <ConfirmSheet

@@ -28,7 +28,9 @@ function ChildPicker({ value: childIds, onChange, error }: ChildPickerProps): Re
   return (
     <Column gap={8}>
       <Row>
-        {roomOptions.length > 1 && <SelectChip label="Room" options={roomOptions} value={roomId} onChange={setRoomId} />}
+        {roomOptions.length > 1 && (
+          <SelectChip label="Room" options={roomOptions} value={roomId} onChange={setRoomId} />
+        )}
         <Text color="textSecondary">{childIds.length} chosen</Text>
       </Row>
       <QueryBoundary query={query} subject="the children">
@@ -71,7 +73,14 @@ export function RecipientFields({ form }: { form: SchemaForm<FormDraft> }): Reac
 
   return (
     <Column gap={10}>
-      <RadioGroup label="Send by" isLabelHidden isInline={scopeOptions.length < 3} options={scopeOptions} value={scope} onChange={changeScope} />
+      <RadioGroup
+        label="Send by"
+        isLabelHidden
+        isInline={scopeOptions.length < 3}
+        options={scopeOptions}
+        value={scope}
+        onChange={changeScope}
+      />
       <FormField control={form.control} name="scopeIds">
         {(props) =>
           scope === 'child' ? (

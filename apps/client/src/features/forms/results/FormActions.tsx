@@ -29,9 +29,23 @@ function FormActionsSheet({ form, onClose }: { form: FormDetails; onClose(): voi
   return (
     <Sheet title={form.title} onClose={onClose}>
       <RowGroup>
-        {form.canEdit && <ListRow title="Edit" subtitle="Change the due date, or send it to more families" icon={Pencil} onPress={() => openBuilder({ formId: form.id })} />}
-        <ListRow title="Copy to a new form" icon={Copy} tone="blue" onPress={() => openBuilder({ sourceFormId: form.id })} />
-        {form.canEdit && !form.isFrozen && <ListRow title="Delete" icon={Trash} tone="red" onPress={() => setIsConfirming(true)} />}
+        {form.canEdit && (
+          <ListRow
+            title="Edit"
+            subtitle="Change the due date, or send it to more families"
+            icon={Pencil}
+            onPress={() => openBuilder({ formId: form.id })}
+          />
+        )}
+        <ListRow
+          title="Copy to a new form"
+          icon={Copy}
+          tone="blue"
+          onPress={() => openBuilder({ sourceFormId: form.id })}
+        />
+        {form.canEdit && !form.isFrozen && (
+          <ListRow title="Delete" icon={Trash} tone="red" onPress={() => setIsConfirming(true)} />
+        )}
       </RowGroup>
       {isConfirming && (
         <ConfirmSheet

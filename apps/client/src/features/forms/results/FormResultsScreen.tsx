@@ -34,7 +34,9 @@ function ProgressCard({ form }: { form: FormDetails }): ReactElement {
 
   function showResult({ remindedParentCount }: { remindedParentCount: number }): void {
     const message =
-      remindedParentCount === 0 ? 'Already reminded this hour' : `Reminded ${formatCount(remindedParentCount, 'parent')}`;
+      remindedParentCount === 0
+        ? 'Already reminded this hour'
+        : `Reminded ${formatCount(remindedParentCount, 'parent')}`;
     feedback.showToast(message, 'success');
   }
 
@@ -72,11 +74,21 @@ export function FormResultsScreen({ formId }: { formId: string }): ReactElement 
       <QueryBoundary query={query} subject="this form">
         {(form) => (
           <>
-            <FormHeading title={form.title} personName={form.author.name} details={[formatCount(form.fields.length, 'question')]} />
+            <FormHeading
+              title={form.title}
+              personName={form.author.name}
+              details={[formatCount(form.fields.length, 'question')]}
+            />
             <ProgressCard form={form} />
             <ChipGroup>
               {VIEWS.map(({ value, label }) => (
-                <Chip key={value} role="radio" label={label} isSelected={value === view} onPress={() => setView(value)} />
+                <Chip
+                  key={value}
+                  role="radio"
+                  label={label}
+                  isSelected={value === view}
+                  onPress={() => setView(value)}
+                />
               ))}
             </ChipGroup>
             {view === 'totals' ? (

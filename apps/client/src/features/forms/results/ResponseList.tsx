@@ -32,7 +32,13 @@ function ResponseRow({ response }: { response: FormResponse }): ReactElement {
   );
 }
 
-export function ResponseList({ formId, status }: { formId: string; status: keyof typeof EMPTY_MESSAGES }): ReactElement {
+export function ResponseList({
+  formId,
+  status,
+}: {
+  formId: string;
+  status: keyof typeof EMPTY_MESSAGES;
+}): ReactElement {
   const query = usePagedRouteQuery('listFormResponses', { formId, status });
   return (
     <QueryBoundary query={query} subject="the families">
@@ -47,7 +53,12 @@ export function ResponseList({ formId, status }: { formId: string; status: keyof
               ))}
             </RowGroup>
             {query.hasNextPage && (
-              <Button label="Show more" variant="text" isLoading={query.isFetchingNextPage} onPress={() => void query.fetchNextPage()} />
+              <Button
+                label="Show more"
+                variant="text"
+                isLoading={query.isFetchingNextPage}
+                onPress={() => void query.fetchNextPage()}
+              />
             )}
           </>
         )

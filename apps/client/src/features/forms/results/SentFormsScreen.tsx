@@ -100,7 +100,12 @@ export function SentFormsScreen(): ReactElement {
         chips={
           <>
             <SortChip options={SORT_OPTIONS} value={input.sort} onChange={(sort) => change({ sort })} />
-            <OptionFilterChip label="Due" options={STATUS_OPTIONS} value={input.status} onChange={(status) => change({ status })} />
+            <OptionFilterChip
+              label="Due"
+              options={STATUS_OPTIONS}
+              value={input.status}
+              onChange={(status) => change({ status })}
+            />
             <RoomFilterChip roomId={input.roomId} onChange={change} />
           </>
         }
