@@ -14,7 +14,7 @@ import {
   timestampField,
 } from '../api/fields.ts';
 import { ADMIN_ROLES, STAFF_ROLES, type RouteTable } from '../api/route.ts';
-import { DOCUMENT_STATUSES, DOCUMENT_TYPES } from './document.ts';
+import { DOCUMENT_STATUSES, STORED_DOCUMENT_TYPES } from './document.ts';
 import { documentContentSchema } from './documentContent.ts';
 import { editableDocumentSchema } from './editableDocument.ts';
 
@@ -109,7 +109,7 @@ export const documentRoutes = {
     output: pageField(
       object({
         id: idField(),
-        type: enumField(DOCUMENT_TYPES),
+        type: enumField(STORED_DOCUMENT_TYPES),
         title: stringField(),
         authorName: stringField(),
         roomName: stringField().nullable(),
