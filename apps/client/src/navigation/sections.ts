@@ -44,7 +44,6 @@ const SECTIONS: NavigationSection[] = [
     roles: STAFF_ROLES,
     layouts: ALL_LAYOUTS,
   },
-  { screenName: 'Messages', label: 'Messages', icon: MessageCircle, roles: ROLES, layouts: ALL_LAYOUTS },
   {
     screenName: 'Attendance',
     label: 'Attendance',
@@ -53,6 +52,7 @@ const SECTIONS: NavigationSection[] = [
     roles: STAFF_ROLES,
     layouts: ['tablet', 'computer'],
   },
+  { screenName: 'Messages', label: 'Messages', icon: MessageCircle, roles: ROLES, layouts: ALL_LAYOUTS },
   { screenName: 'Forms', label: 'Forms', icon: ClipboardList, tone: 'blue', roles: STAFF_ROLES, layouts: ['computer'] },
   {
     screenName: 'Notices',

@@ -5,13 +5,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { QueryBoundary } from '../../api/QueryBoundary';
 import { useNavigator } from '../../navigation/useNavigator';
-import { Avatar } from '../../ui/Avatar';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Skeleton, SkeletonBlock } from '../../ui/Skeleton';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { FONTS, LIGHT_THEME, RADIUS } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
+import { ProfileAvatar } from '../people/ProfileAvatar';
 import { useRoomSelection } from '../rooms/useRoomSelection';
 import { useRoll, type Roll } from './useRoll';
 
@@ -46,7 +46,7 @@ function RollSummary({ roll: { entries, openEntries } }: { roll: Roll }): ReactE
           </Text>
           {presentEntries.slice(0, MAX_AVATAR_COUNT).map(({ child }) => (
             <View key={child.id} style={styles.avatar}>
-              <Avatar name={getFullName(child)} size={34} />
+              <ProfileAvatar photoId={child.photoId} name={getFullName(child)} size={34} />
             </View>
           ))}
         </Row>

@@ -4,13 +4,13 @@ import UserCheck from 'lucide-react-native/icons/user-check';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Avatar } from '../../ui/Avatar';
 import { EmptyState } from '../../ui/EmptyState';
 import { Sheet } from '../../ui/Sheet';
 import { RowsSkeleton } from '../../ui/Skeleton';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { createStyles } from '../../ui/theme';
+import { ProfileAvatar } from '../people/ProfileAvatar';
 import { ChildDayActions } from './ChildDayActions';
 import { ChildDayDetails } from './ChildDayDetails';
 import type { RollEntry } from './roll';
@@ -64,7 +64,7 @@ function PanelContent({ selection, recorder }: Props): ReactElement {
     <>
       <ScrollView contentContainerStyle={styles.content}>
         <Row gap={12}>
-          <Avatar name={name} size={56} />
+          <ProfileAvatar photoId={selection.child.photoId} name={name} size={56} />
           <Column fills>
             <Text variant="title" role="heading" aria-level={2}>
               {name}

@@ -4,12 +4,12 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Avatar } from '../../ui/Avatar';
 import { Badge } from '../../ui/Badge';
 import { Text } from '../../ui/Text';
 import { createStyles, useTheme } from '../../ui/theme';
 import { MIN_TARGET_SIZE, RADIUS } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
+import { ProfileAvatar } from '../people/ProfileAvatar';
 import { STATUS_TONES } from './attendanceLabels';
 import type { SyncStatus } from './roll';
 
@@ -48,7 +48,12 @@ export const ChildTile = memo(function ChildTile(props: Props): ReactElement {
         style={styles.body}
       >
         <View style={[styles.ring, isPresent && styles.presentRing]}>
-          <Avatar name={fullName} size={avatarSize} tone={isPresent ? undefined : 'neutral'} />
+          <ProfileAvatar
+            photoId={child.photoId}
+            name={fullName}
+            size={avatarSize}
+            tone={isPresent ? undefined : 'neutral'}
+          />
         </View>
         <Text variant="strong" isCentered numberOfLines={2} style={styles.name}>
           {name}

@@ -6,7 +6,6 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useState, type ReactElement } from 'react';
 import { QueryBoundary } from '../../api/QueryBoundary';
 import { useDevice } from '../../app/contexts';
-import { Avatar } from '../../ui/Avatar';
 import { BannerSpacingContext } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { GroupedRow } from '../../ui/Card';
@@ -19,6 +18,7 @@ import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { GUTTER } from '../../ui/tokens';
 import { useRefreshControl } from '../../ui/useRefreshControl';
+import { ProfileAvatar } from '../people/ProfileAvatar';
 import { RoomPicker } from '../rooms/RoomPicker';
 import { useRoomSelection } from '../rooms/useRoomSelection';
 import { formatStatus } from './attendanceLabels';
@@ -69,7 +69,7 @@ export function RollCallScreen(): ReactElement {
             role="checkbox"
             label={getFullName(child)}
             description={item.description}
-            leading={<Avatar name={getFullName(child)} />}
+            leading={<ProfileAvatar photoId={child.photoId} size={40} name={getFullName(child)} />}
             isChecked={countedIds.includes(child.id)}
             onPress={() => toggleChild(child.id)}
           />
