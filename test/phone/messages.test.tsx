@@ -114,3 +114,31 @@ test('is read-only once the educator is not in the child’s room', async () => 
   expect(await screen.findByText(/Priya Nair is no longer in Mia’s room/)).toBeOnTheScreen();
   expect(screen.queryByLabelText('Message')).toBeNull();
 });
+
+test('takes a message offline in a conversation that was never opened, and sends it once online', async () => {
+  const { educator, listMessages } = await createConversation();
+  const { phone } = await launchApp({ user: educator, path: 'messages' });
+  await screen.findByText('Hello');
+  await act(() => phone.network.setAirplaneMode(true));
+  await press(/Sam Walker.*Hello/);
+  await sendMessage('Back at the centre by 2');
+  await screen.findByText('Pending sync');
+
+  await act(() => phone.network.setAirplaneMode(false));
+
+  await screen.findByText('Sent');
+  expect((await listMessages())[0]).toMatchObject({ text: 'Back at the centre by 2' });
+});
+
+test('keeps a refused message on screen with the reason', async () => {
+  const { parent, educator, path } = await createConversation();
+  await launchApp({ user: parent, path });
+  await screen.findByText('Sent');
+  await fill('Message', 'See you tomorrow');
+  await updateRow(server, 'appUser', educator.id, { archived: true });
+
+  await press('Send message');
+
+  expect(await screen.findByText('This conversation is now read-only.')).toBeOnTheScreen();
+  expect(screen.getByText('See you tomorrow')).toBeOnTheScreen();
+});

@@ -47,7 +47,7 @@ test('shows a live badge and opens the document from the list with push denied',
   const document = await createPublishedDocument(server, { author: educator, children: [ownChild] });
 
   await press('Notifications, 1 unread');
-  await press(/Priya Nair shared something new/);
+  await press(/Priya Nair shared an update/);
 
   expect(await screen.findByRole('heading', { name: document.title })).toBeOnTheScreen();
 });
@@ -117,7 +117,7 @@ test.each([
   const { educator } = await createTwoFamilies(server);
   await launchApp({ user: educator, path: 'settings/notifications' });
 
-  await fireEvent(await screen.findByRole('switch', { name: label }), 'valueChange', value);
+  await fireEvent(await screen.findByLabelText(label), 'valueChange', value);
 
   await waitFor(async () =>
     expect(await server.createApiClient(educator).getNotificationSettings({})).toEqual(expectedSettings),

@@ -18,7 +18,7 @@ function buildMessages(count) {
   return Array.from({ length: count }, (_, index) => ({
     to: `ExponentPushToken[device-${index}]`,
     title: 'Banksia Early Learning',
-    body: 'Priya Nair shared something new',
+    body: 'Priya Nair shared an update',
     data: { docId: 'document-id' },
   }));
 }

@@ -47,7 +47,7 @@ export const ANDROID_CHANNEL_ID = 'updates';
 
 const ACTION_TEXTS: Record<NotificationKind, string> = {
   message: 'sent you a message',
-  document: 'shared something new',
+  document: 'shared an update',
   comment: 'left a comment',
   form: 'sent you a form',
   reminder: 'is waiting for your answers to a form',

@@ -61,7 +61,7 @@ export function ConversationList({ selectedId, paddingHorizontal, emptyAction, o
     <>
       {!hasNoConversations && (
         <Column gap={8} style={{ paddingHorizontal, paddingBottom: 8 }}>
-          <SearchField label="Search names and messages" value={searchText} onChange={setSearchText} />
+          <SearchField label="Search messages" value={searchText} onChange={setSearchText} />
           <ConversationFilterBar filters={filters} onChange={(changes) => setFilters({ ...filters, ...changes })} />
         </Column>
       )}

@@ -18,6 +18,7 @@ import { PendingBadge } from '../sync/PendingBadge';
 import type { MessageRow } from './messageRows';
 
 const UNREAD_PHONE_HINT_MINUTES = 15;
+const NO_BREAK_SPACE = '\u00a0';
 
 function ServicePhoneHint({ sentAt, servicePhone }: { sentAt: string; servicePhone: string }): ReactElement | null {
   const { feedback } = useDevice();
@@ -34,7 +35,7 @@ function ServicePhoneHint({ sentAt, servicePhone }: { sentAt: string; servicePho
     <Banner
       icon={Phone}
       tone="amber"
-      message={`Not read yet. If it’s urgent, call ${servicePhone}.`}
+      message={`Not read yet. If it’s urgent, call ${servicePhone.replaceAll(' ', NO_BREAK_SPACE)}.`}
       onPress={callService}
     />
   );

@@ -33,7 +33,7 @@ test('pushes once to a family with two tagged children', async () => {
   const document = await createPublishedDocument(server, { author: educator, children });
 
   expect(await listPushes(server, token)).toMatchObject([
-    { title: 'Banksia Early Learning', body: 'Priya Nair shared something new', data: { docId: document.id } },
+    { title: 'Banksia Early Learning', body: 'Priya Nair shared an update', data: { docId: document.id } },
   ]);
 });
 
