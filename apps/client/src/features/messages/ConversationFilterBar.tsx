@@ -1,12 +1,11 @@
 import type { RouteInput } from '@childcare/core/api/routes.ts';
 import type { ConversationSort } from '@childcare/core/messages/conversation.ts';
 import { getShortName } from '@childcare/core/people/child.ts';
-import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useProfile } from '../../app/contexts';
 import { Chip, ChipGroup } from '../../ui/Chip';
 import type { Option } from '../../ui/Choice';
-import { OptionSheet } from '../../ui/Select';
+import { SortChip } from '../../ui/SortChip';
 import { OptionFilterChip } from '../reading/FilterChip';
 import { useRoomOptions } from '../rooms/useRoomOptions';
 
@@ -26,17 +25,10 @@ interface Props {
 export function ConversationFilterBar({ filters, onChange }: Props): ReactElement {
   const { role, wards } = useProfile();
   const roomOptions = useRoomOptions();
-  const [isSortOpen, setIsSortOpen] = useState(false);
-  const { sort = 'newest', unreadOnly = false } = filters;
-  const sortLabel = SORT_OPTIONS.find((option) => option.value === sort)?.label ?? '';
+  const { unreadOnly = false } = filters;
   return (
     <ChipGroup>
-      <Chip
-        icon={ArrowDownUp}
-        label={sort === 'newest' ? 'Sort' : sortLabel}
-        aria-label={`Sort: ${sortLabel}`}
-        onPress={() => setIsSortOpen(true)}
-      />
+      <SortChip options={SORT_OPTIONS} value={filters.sort} onChange={(sort) => onChange({ sort })} />
       <Chip label="Unread" isSelected={unreadOnly} onPress={() => onChange({ unreadOnly: !unreadOnly || undefined })} />
       {role !== 'parent' && roomOptions.length > 1 && (
         <OptionFilterChip
@@ -52,15 +44,6 @@ export function ConversationFilterBar({ filters, onChange }: Props): ReactElemen
           options={wards.map((ward) => ({ value: ward.id, label: getShortName(ward) }))}
           value={filters.childId}
           onChange={(childId) => onChange({ childId })}
-        />
-      )}
-      {isSortOpen && (
-        <OptionSheet
-          label="Sort"
-          options={SORT_OPTIONS}
-          value={sort}
-          onChange={(value) => onChange({ sort: value })}
-          onClose={() => setIsSortOpen(false)}
         />
       )}
     </ChipGroup>

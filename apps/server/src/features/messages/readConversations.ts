@@ -1,35 +1,21 @@
-import { idField, stringField, timestampField } from '@childcare/core/api/fields.ts';
 import type { Conversation, ConversationSort } from '@childcare/core/messages/conversation.ts';
 import { sql, type Expression, type SqlBool } from 'kysely';
-import { object } from 'yup';
 import { isConversationVisible, isConversationWritable, requireConversation } from '../../access/conversations.ts';
 import type { Predicate } from '../../access/predicate.ts';
-import { createPage, decodeCursor, PAGE_SIZE } from '../../database/paging.ts';
+import { createKeysetOrder, type SortDefinition } from '../../database/keysetOrder.ts';
+import { createPage, PAGE_SIZE } from '../../database/paging.ts';
 import { NotFoundError } from '../../http/errors.ts';
 import type { ActorContext, Handler } from '../../http/handler.ts';
 import { containsWords } from '../people/nameSearch.ts';
 import { CONTACT_COLUMNS, contactSearchText, mapContact } from './contactColumns.ts';
 
 const EXCERPT_LENGTH = 120;
-const sortKeySchema = object({ name: stringField(), sentAt: timestampField(), id: idField() });
 
-const SORT_ORDERS: Record<ConversationSort, Expression<unknown>> = {
-  newest: sql`conversation.last_message_at desc, conversation.id desc`,
-  oldest: sql`conversation.last_message_at, conversation.id`,
-  name: sql`app_user.name, conversation.id`,
+const SORTS: Record<ConversationSort, SortDefinition> = {
+  newest: { expression: sql`conversation.last_message_at`, type: 'timestamp', isDescending: true },
+  oldest: { expression: sql`conversation.last_message_at`, type: 'timestamp' },
+  name: { expression: sql`app_user.name`, type: 'text' },
 };
-
-function isAfterCursor(sort: ConversationSort, cursor: string | undefined): Predicate {
-  const sortKey = decodeCursor(cursor, sortKeySchema);
-  if (!sortKey) {
-    return sql`true`;
-  }
-  if (sort === 'name') {
-    return sql`(app_user.name, conversation.id) > (${sortKey.name}, ${sortKey.id})`;
-  }
-  const operator = sort === 'newest' ? sql`<` : sql`>`;
-  return sql`(conversation.last_message_at, conversation.id) ${operator} (${sortKey.sentAt}, ${sortKey.id})`;
-}
 
 function selectUnreadCount(userId: string): Expression<number> {
   return sql<number>`(
@@ -47,7 +33,7 @@ function matchesSearch(search: string): Predicate {
 async function loadConversations(
   { database, actor }: ActorContext,
   conditions: Predicate[],
-  sort: ConversationSort,
+  orderBy: Expression<unknown>,
 ): Promise<Conversation[]> {
   const rows = await database
     .selectFrom('conversation')
@@ -68,7 +54,7 @@ async function loadConversations(
       eb.parens(selectUnreadCount(actor.userId)).as('unreadCount'),
     ])
     .where((eb) => eb.and([isConversationVisible(actor), ...conditions]))
-    .orderBy(SORT_ORDERS[sort])
+    .orderBy(orderBy)
     .limit(PAGE_SIZE + 1)
     .execute();
   return rows.map(({ id, isWritable, servicePhone, unreadCount, senderId, excerpt, sentAt, ...contactRow }) => ({
@@ -83,25 +69,29 @@ async function loadConversations(
 
 export const listConversations: Handler<'listConversations'> = async (context, input) => {
   const { search, childId, roomId, unreadOnly, sort = 'newest', cursor } = input;
+  const { orderBy, isAfterCursor } = createKeysetOrder(SORTS[sort], 'conversation.id', cursor);
   const conditions = [
     sql<SqlBool>`conversation.last_message_at is not null`,
-    isAfterCursor(sort, cursor),
+    isAfterCursor,
     ...(search ? [matchesSearch(search)] : []),
     ...(childId ? [sql<SqlBool>`child.id = ${childId}`] : []),
     ...(roomId ? [sql<SqlBool>`child.room_id = ${roomId}`] : []),
     ...(unreadOnly ? [sql<SqlBool>`${selectUnreadCount(context.actor.userId)} > 0`] : []),
   ];
-  const conversations = await loadConversations(context, conditions, sort);
+  const conversations = await loadConversations(context, conditions, orderBy);
   return createPage(conversations, ({ id, user, lastMessage }) => ({
-    name: user.name,
-    sentAt: lastMessage?.sentAt,
+    sortValue: sort === 'name' ? user.name : lastMessage?.sentAt,
     id,
   }));
 };
 
 export const getConversation: Handler<'getConversation'> = async (context, { conversationId }) => {
   await requireConversation(context, conversationId);
-  const [conversation] = await loadConversations(context, [sql`conversation.id = ${conversationId}`], 'newest');
+  const [conversation] = await loadConversations(
+    context,
+    [sql`conversation.id = ${conversationId}`],
+    sql`conversation.id`,
+  );
   if (!conversation) {
     throw new NotFoundError('conversationId', conversationId);
   }
