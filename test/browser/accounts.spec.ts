@@ -47,7 +47,7 @@ test('takes a guardian from the admin’s invite to their child’s timeline', a
   await page.getByLabel('Name').fill('Jo Walker');
   await page.getByLabel('E-mail').fill(email);
   await page.getByRole('button', { name: 'Send invite' }).click();
-  await page.getByText('Invited').waitFor();
+  await page.getByText('Not joined').waitFor();
   const guardianPage = await browser.newPage({ baseURL });
 
   await guardianPage.goto(`invite?code=${await getMailedCode(server, email)}`);

@@ -30,7 +30,7 @@ test('adds a child’s profile photo', async () => {
   expect(await screen.findByRole('button', { name: 'Change profile photo' })).toBeOnTheScreen();
 });
 
-test('lists an invited educator as invited', async () => {
+test('lists an invited educator as not joined', async () => {
   await launchApp({ user: (await createTwoFamilies(server)).admin, path: 'people' });
 
   await press('Educators', 'radio');
@@ -39,7 +39,7 @@ test('lists an invited educator as invited', async () => {
   await fill('E-mail', 'tom@example.com');
   await press('Send invite');
 
-  expect(await screen.findByRole('button', { name: /Tom Becker.*Invited/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /Tom Becker.*Not joined/ })).toBeOnTheScreen();
 });
 
 test('unlinks a guardian after a confirmation', async () => {
@@ -60,5 +60,9 @@ test('saves a guardian’s photo consent', async () => {
   await press('Choose who can see photos of Mia');
   await press('No photos', 'radio');
 
-  await waitFor(async () => expect((await server.createApiClient(admin).getChild({ childId: ownChild.id })).child.effectivePhotoConsent).toBe('none'));
+  await waitFor(async () =>
+    expect((await server.createApiClient(admin).getChild({ childId: ownChild.id })).child.effectivePhotoConsent).toBe(
+      'none',
+    ),
+  );
 });

@@ -10,15 +10,21 @@ function previewRoster(rows, expectedText) {
     await openRosterImport(scenario);
     const fileChooser = page.waitForEvent('filechooser');
     await page.getByRole('button', { name: 'Choose a file' }).click();
-    await (await fileChooser).setFiles({ name: 'Enrolments.csv', mimeType: 'text/csv', buffer: Buffer.from(HEADER + rows) });
+    await (
+      await fileChooser
+    ).setFiles({ name: 'Enrolments.csv', mimeType: 'text/csv', buffer: Buffer.from(HEADER + rows) });
     await page.getByText(expectedText).waitFor();
   };
 }
 
 defineScreenshots({
   'roster-empty': openRosterImport,
-  'roster-preview': previewRoster('Ava,Lee,3/4/23,Koalas,Kim Lee,kim@example.com,Active\nTed,Gray,9/9/20,Possums,,,Inactive', '1 new child'),
+  'roster-preview': previewRoster(
+    'Ava,Lee,3/4/23,Koalas,Kim Lee,kim@example.com,Active\nTed,Gray,9/9/20,Possums,,,Inactive',
+    '1 new child',
+  ),
   'roster-errors': previewRoster('Ava,Lee,12/25/2023,Koalas,Kim Lee,kim.example.com,Active', 'to fix first'),
   'move-children': openAsDemoUser('admin', 'move-children', 'Archie Bell'),
+  'service-devices': openAsDemoUser('admin', 'settings/service-devices', 'Excursion phone'),
   ownership: openAsDemoUser('admin', 'settings/export', 'Export everything'),
 });

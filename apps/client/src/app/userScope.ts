@@ -36,9 +36,9 @@ interface UserScopeDependencies {
   sharedCollections: Map<UserCollectionDefinition<unknown>, StoredCollection<unknown>>;
 }
 
-function listGrants({ role, rooms, wards }: Profile): string[] {
+function listGrants({ role, rooms, wards, imageAccess }: Profile): string[] {
   const wardGrants = wards.flatMap((ward) => (ward.restricted ? [ward.id] : [ward.id, `unrestricted:${ward.id}`]));
-  return [role, ...rooms.map((room) => room.id), ...wardGrants];
+  return [role, ...(imageAccess === 'permitted' ? ['images'] : []), ...rooms.map((room) => room.id), ...wardGrants];
 }
 
 export async function loadUserScope(userId: string, dependencies: UserScopeDependencies): Promise<UserScope> {
@@ -63,7 +63,7 @@ export async function loadUserScope(userId: string, dependencies: UserScopeDepen
     await sessions.setProfile(profile);
     const grants = listGrants(profile);
     if (listGrants(previousProfile).some((grant) => !grants.includes(grant))) {
-      await queryCache.clear();
+      await Promise.all([queryCache.clear(), device.imageCache.clear(userId)]);
     }
     void queryClient.invalidateQueries();
   }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { PhotoConsentBanner } from '../features/people/PhotoConsentBanner';
+import { DeviceApprovalBanner } from '../features/serviceDevices/DeviceApprovalBanner';
 import { SubscriptionBanner } from '../features/subscription/SubscriptionBanner';
 import { SyncBanner } from '../features/sync/SyncBanner';
 import { BannerSpacingContext } from '../ui/Banner';
@@ -10,6 +11,7 @@ export function ScreenBanners({ isTab, hidesSyncBanner }: { isTab: boolean; hide
     <BannerSpacingContext value={8}>
       <SubscriptionBanner isTab={isTab} />
       {!hidesSyncBanner && <SyncBanner />}
+      {isTab && <DeviceApprovalBanner />}
       {isTab && <PhotoConsentBanner />}
     </BannerSpacingContext>
   );

@@ -1,4 +1,5 @@
 import type { Role } from '@childcare/core/api/route.ts';
+import type { ImageAccess } from '@childcare/core/serviceDevices/serviceDevice.ts';
 import { getSubscriptionAccess, type SubscriptionAccess } from '@childcare/core/subscription/subscriptionAccess.ts';
 import { sql } from 'kysely';
 import type { Context } from '../context.ts';
@@ -23,7 +24,16 @@ export interface Actor extends Viewer {
   deviceId: string;
   allowSelfPublish: boolean;
   subscriptionAccess: SubscriptionAccess;
+  imageAccess: ImageAccess;
 }
+
+const deviceImageAccess = sql<ImageAccess>`case
+  when app_user.role = 'parent' or organisation.enforces_device_register is not true then 'permitted'
+  else coalesce((
+    select case status when 'approved' then 'permitted' else status end from service_device
+    where service_device.org_id = session.org_id and service_device.device_id = session.device_id
+  ), 'unregistered')
+end`;
 
 const VIEWER_COLUMNS = [
   'appUser.id as userId',
@@ -52,7 +62,7 @@ export async function requireSessionActor({ database, now }: Context, sessionId:
     .innerJoin('appUser', 'appUser.id', 'session.userId')
     .innerJoin('organisation', 'organisation.id', 'appUser.orgId')
     .select(VIEWER_COLUMNS)
-    .select(['accountId', 'deviceId', 'allowSelfPublish'])
+    .select(['accountId', 'deviceId', 'allowSelfPublish', deviceImageAccess.as('imageAccess')])
     .select(['subscriptionStatus', 'subscriptionRenewsAt', 'subscriptionLapsedAt'])
     .where('session.id', '=', sessionId)
     .where('appUser.archived', '=', false)
@@ -60,7 +70,7 @@ export async function requireSessionActor({ database, now }: Context, sessionId:
   if (!row) {
     throw new UnauthenticatedError('session_ended', 'the session was revoked or its user is archived');
   }
-  const { userId, orgId, role, roomIds, childIds, accountId, deviceId, allowSelfPublish } = row;
+  const { userId, orgId, role, roomIds, childIds, accountId, deviceId, allowSelfPublish, imageAccess } = row;
   const subscriptionAccess = getSubscriptionAccess(row, now);
   return {
     userId,
@@ -73,6 +83,7 @@ export async function requireSessionActor({ database, now }: Context, sessionId:
     deviceId,
     allowSelfPublish,
     subscriptionAccess,
+    imageAccess,
   };
 }
 

@@ -4,6 +4,7 @@ import type { ActorContext } from '../http/handler.ts';
 import { isDocumentVisible } from './documents.ts';
 import { mediaTags } from './mediaTags.ts';
 import { requireVisibleRow } from './predicate.ts';
+import { requireImageAccess } from './routePolicy.ts';
 
 export interface VisibleMedia {
   id: string;
@@ -20,6 +21,7 @@ export interface VisibleMedia {
 
 /** Staff see all media of a document that they can read. A parent's access also depends on tags and consent. */
 export async function requireMedia({ database, actor }: ActorContext, mediaId: string): Promise<VisibleMedia> {
+  requireImageAccess(actor);
   const row = await database
     .selectFrom('media')
     .innerJoin('document', 'document.id', 'media.docId')

@@ -12,9 +12,18 @@ export function requireSubscription({ subscriptionAccess }: Actor, operation: 'r
   }
 }
 
+export function requireImageAccess({ imageAccess }: Actor): void {
+  if (imageAccess !== 'permitted') {
+    throw new ForbiddenError(`the calling device is ${imageAccess}`, 'device_not_approved');
+  }
+}
+
 export function requireRoutePolicy(route: Route, actor: Actor): void {
   if (route.roles !== 'public' && !route.roles.includes(actor.role)) {
     throw new ForbiddenError(`role ${actor.role} may not call ${route.method} ${route.path}`);
+  }
+  if (route.carriesImages) {
+    requireImageAccess(actor);
   }
   if (!route.ignoresSubscription) {
     requireSubscription(actor, route.method === 'GET' ? 'read' : 'write');

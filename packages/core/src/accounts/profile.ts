@@ -3,6 +3,7 @@ import { booleanField, enumField, idField, listField, stringField, timestampFiel
 import { ROLES, type Role } from '../api/route.ts';
 import { roomSchema, serviceSchema } from '../organisation/organisation.ts';
 import { PHOTO_CONSENTS } from '../people/child.ts';
+import { IMAGE_ACCESS_LEVELS } from '../serviceDevices/serviceDevice.ts';
 import { SUBSCRIPTION_ACCESS_LEVELS, SUBSCRIPTION_STATUSES } from '../subscription/subscriptionAccess.ts';
 
 const wardSchema = object({
@@ -24,6 +25,7 @@ export const profileSchema = object({
   email: stringField(),
   phone: stringField(),
   role: enumField(ROLES),
+  imageAccess: enumField(IMAGE_ACCESS_LEVELS),
   organisation: object({
     id: idField(),
     name: stringField(),

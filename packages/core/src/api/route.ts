@@ -23,6 +23,8 @@ export interface Route {
   isUpload?: true;
   /** The handler opens its own transaction, so that a refusal can still store something. It takes no mutationId. */
   ownsTransaction?: true;
+  /** The route carries children's images, so staff need a device that an enforced register approves. */
+  carriesImages?: true;
   /** The route works in every subscription state. */
   ignoresSubscription?: true;
 }

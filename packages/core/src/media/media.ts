@@ -32,7 +32,9 @@ export const mediaLinksSchema = object({
   /** `thumbnail` and `preview` are JPEG copies of a photo or of a video's poster frame; null if there is neither. */
   thumbnail: stringField().nullable(),
   preview: stringField().nullable(),
-  original: stringField(),
+
+  /** Null, like the others, for staff on a device that is not approved. */
+  original: stringField().nullable(),
 });
 
 /** An uploaded item as a reader gets it. */

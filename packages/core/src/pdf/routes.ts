@@ -8,6 +8,7 @@ export const pdfRoutes = {
     method: 'GET',
     path: '/documents/:docId/pdf',
     roles: ROLES,
+    carriesImages: true,
     input: object({ docId: idField() }),
     output: 'file',
   },

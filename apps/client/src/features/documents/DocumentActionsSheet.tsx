@@ -33,6 +33,12 @@ const CONFIRMATIONS = {
     confirmLabel: 'Delete',
     isDestructive: true,
   },
+  deleteArchived: {
+    title: 'Delete this document?',
+    message: 'Its text, photos, files and comments will be deleted for good.',
+    confirmLabel: 'Delete',
+    isDestructive: true,
+  },
   discard: {
     title: 'Discard your edits?',
     message: 'The document goes back to its last saved version.',
@@ -63,6 +69,10 @@ export function DocumentActionsSheet({ document, onFinished, onClose, children }
     invalidates: DOCUMENT_ROUTE_NAMES,
     successMessage: 'Restored',
   });
+  const deleteMutation = useRouteMutation('deleteArchivedDocument', {
+    invalidates: ['listDocuments'],
+    successMessage: 'Deleted',
+  });
   const docId = document.id;
 
   function finishAction(action: SheetAction): void {
@@ -79,9 +89,10 @@ export function DocumentActionsSheet({ document, onFinished, onClose, children }
       archive: () => archiveMutation.mutate({ docId }, { onSuccess }),
       restore: () => restoreMutation.mutate({ docId }, { onSuccess }),
       delete: () => void queueDeleteDraft(scope, document).then(onSuccess),
+      deleteArchived: () => deleteMutation.mutate({ docId }, { onSuccess: () => finishAction('delete') }),
       discard: () => void discardEdit(scope, docId).then(onSuccess),
     };
-    const isLoading = archiveMutation.isPending || restoreMutation.isPending;
+    const isLoading = archiveMutation.isPending || restoreMutation.isPending || deleteMutation.isPending;
     return (
       <ConfirmSheet
         {...CONFIRMATIONS[chosenAction]}
@@ -108,6 +119,9 @@ export function DocumentActionsSheet({ document, onFinished, onClose, children }
         )}
         {actions.includes('restore') && (
           <ListRow title="Restore" icon={ArchiveRestore} onPress={() => setChosenAction('restore')} />
+        )}
+        {actions.includes('restore') && (
+          <ListRow title="Delete for good" icon={Trash} tone="red" onPress={() => setChosenAction('deleteArchived')} />
         )}
         {document.hasHeldEdit && (
           <ListRow title="Discard my edits" icon={Undo2} tone="red" onPress={() => setChosenAction('discard')} />

@@ -1,7 +1,7 @@
 import Circle from 'lucide-react-native/icons/circle';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
-import { usePagedRouteQuery } from '../../api/useRouteQuery';
+import { usePagedRouteQuery, useRouteQuery } from '../../api/useRouteQuery';
 import { useProfile } from '../../app/contexts';
 import { useNavigator } from '../../navigation/useNavigator';
 import { RowGroup } from '../../ui/Card';
@@ -15,7 +15,8 @@ export function SetUpChecklist(): ReactElement | null {
   const children = usePagedRouteQuery('listChildren', {}).data;
   const staff = usePagedRouteQuery('listPeople', { group: 'staff' }).data;
   const parents = usePagedRouteQuery('listPeople', { group: 'parents' }).data;
-  if (!children || !staff || !parents) {
+  const register = useRouteQuery('listServiceDevices', {}).data;
+  if (!children || !staff || !parents || !register) {
     return null;
   }
 
@@ -29,7 +30,7 @@ export function SetUpChecklist(): ReactElement | null {
     },
     {
       title: 'Add children',
-      subtitle: 'With their photo consent',
+      subtitle: 'One by one, or import a roster in People',
       isDone: children.length > 0,
       open: () => navigator.open('ChildForm'),
     },
@@ -48,6 +49,12 @@ export function SetUpChecklist(): ReactElement | null {
       subtitle: 'From each child’s profile',
       isDone: parents.length > 0,
       open: () => navigator.open('People'),
+    },
+    {
+      title: 'Decide on service devices',
+      subtitle: 'Limit photos to approved devices?',
+      isDone: register.isEnforced !== null,
+      open: () => navigator.open('ServiceDevices'),
     },
   ];
   if (steps.every((step) => step.isDone)) {

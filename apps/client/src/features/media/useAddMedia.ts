@@ -1,7 +1,8 @@
 import { MAX_MEDIA_COUNT, type MediaDetails } from '@childcare/core/media/media.ts';
 import { MEDIA_ERROR_MESSAGES } from '@childcare/core/media/mediaLimits.ts';
+import { DEVICE_NOT_APPROVED_MESSAGE } from '@childcare/core/serviceDevices/serviceDevice.ts';
 import { useState } from 'react';
-import { useUserScope } from '../../app/contexts';
+import { useProfile, useUserScope } from '../../app/contexts';
 import type { CameraKind, PickedFile } from '../../device/mediaPicker';
 import { importPickedFile, MediaRefusedError } from './localFiles';
 
@@ -32,6 +33,7 @@ export function useAddMedia(
   onAdd: (item: MediaDetails, pickedIndex: number) => Promise<void> | void,
 ): MediaAdder {
   const scope = useUserScope();
+  const isDeviceApproved = useProfile().imageAccess === 'permitted';
   const { picker, feedback } = scope.device;
   const [preparingCount, setPreparingCount] = useState(0);
   const [isCameraDenied, setIsCameraDenied] = useState(false);
@@ -44,6 +46,9 @@ export function useAddMedia(
   }
 
   async function addFiles(files: PickedFile[]): Promise<void> {
+    if (!isDeviceApproved) {
+      return showError(DEVICE_NOT_APPROVED_MESSAGE);
+    }
     const acceptedFiles = files.slice(0, remainingCount);
     setErrorMessage(undefined);
     if (acceptedFiles.length < files.length) {
@@ -60,8 +65,8 @@ export function useAddMedia(
   }
 
   async function pickAndAdd(pickFiles: () => Promise<PickedFile[]>): Promise<void> {
-    if (remainingCount === 0) {
-      return showError(LIMIT_MESSAGE);
+    if (!isDeviceApproved || remainingCount === 0) {
+      return showError(isDeviceApproved ? LIMIT_MESSAGE : DEVICE_NOT_APPROVED_MESSAGE);
     }
     return pickFiles().then(addFiles, () => showError('That didn’t open. Try again'));
   }

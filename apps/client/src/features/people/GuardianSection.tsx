@@ -75,7 +75,7 @@ function getGuardianBadge({ restricted, hasJoined }: Guardian): ReactElement | u
   if (restricted) {
     return <Badge label="Restricted" tone="red" />;
   }
-  return hasJoined ? undefined : <Badge label="Invited" tone="amber" />;
+  return hasJoined ? undefined : <Badge label="Not joined" tone="amber" />;
 }
 
 export function GuardianSection({ child, guardians }: { child: Child; guardians: Guardian[] }): ReactElement {

@@ -59,7 +59,8 @@ export function ChildList({ filter }: { filter: Filter }): ReactElement {
       renderItem={({ item: child, index }) => (
         <GroupedRow isFirst={index === 0} isLast={index === children.length - 1}>
           <PeopleRow
-            name={getFullName(child)} photoId={child.photoId}
+            name={getFullName(child)}
+            photoId={child.photoId}
             details={[getRoomNames(profile, [child.roomId]), formatAge(child.birthDate, today)]}
             wideDetail={PHOTO_CONSENT_LABELS[child.effectivePhotoConsent]}
             badge={child.alertText !== '' && <Badge label="Alert" tone="red" />}
@@ -94,10 +95,11 @@ export function PersonList({ group, filter }: { group: 'staff' | 'parents'; filt
       renderItem={({ item: person, index }) => (
         <GroupedRow isFirst={index === 0} isLast={index === people.length - 1}>
           <PeopleRow
-            name={person.name} photoId={person.photoId}
+            name={person.name}
+            photoId={person.photoId}
             details={[describePerson(profile, person)]}
             wideDetail={person.email}
-            badge={!person.hasJoined && <Badge label="Invited" tone="amber" />}
+            badge={!person.hasJoined && <Badge label="Not joined" tone="amber" />}
             onPress={() => navigator.open('Person', { userId: person.id })}
           />
         </GroupedRow>

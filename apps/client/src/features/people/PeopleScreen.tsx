@@ -1,4 +1,5 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import FileUp from 'lucide-react-native/icons/file-up';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useProfile } from '../../app/contexts';
@@ -53,8 +54,17 @@ export function PeopleScreen(): ReactElement {
         onPress={() => navigator.open('InviteStaff')}
       />
     ) : (
-<>{roomOptions.length > 1 && <IconButton icon={ArrowLeftRight} label="Move children" onPress={() => navigator.open('MoveChildren')} />}
-      <IconButton icon={Plus} variant="primary" label="Add a child" onPress={() => navigator.open('ChildForm', { roomId })} /></>
+      <>
+        {roomOptions.length > 1 && (
+          <IconButton icon={ArrowLeftRight} label="Move children" onPress={() => navigator.open('MoveChildren')} />
+        )}
+        <IconButton
+          icon={Plus}
+          variant="primary"
+          label="Add a child"
+          onPress={() => navigator.open('ChildForm', { roomId })}
+        />
+      </>
     );
 
   return (
@@ -74,7 +84,12 @@ export function PeopleScreen(): ReactElement {
               onChange={setRoomId}
             />
           )}
-          <SelectChip label="Sort" options={orderNames.map((value) => ({ value, label: ORDERS[value].label }))} value={orderName} onChange={setChosenOrderName} />
+          <SelectChip
+            label="Sort"
+            options={orderNames.map((value) => ({ value, label: ORDERS[value].label }))}
+            value={orderName}
+            onChange={setChosenOrderName}
+          />
           {isAdmin && <Chip label="Archived" isSelected={archived} onPress={() => setArchived(!archived)} />}
         </ChipScroller>
       </Column>

@@ -49,7 +49,13 @@ function PersonProfile({ person }: { person: Person }): ReactElement {
 
   return (
     <>
-      <ProfileHeader name={person.name} subtitle={ROLE_LABELS[person.role]} isArchived={person.archived} subject={{ subjectType: 'person', subjectId: userId }} photoId={person.photoId} />
+      <ProfileHeader
+        name={person.name}
+        subtitle={ROLE_LABELS[person.role]}
+        isArchived={person.archived}
+        subject={{ subjectType: 'person', subjectId: userId }}
+        photoId={person.photoId}
+      />
       <RowGroup>
         <ListRow title={person.email} subtitle="E-mail" icon={Mail} tone="violet" />
         {person.phone !== '' && (
@@ -64,12 +70,12 @@ function PersonProfile({ person }: { person: Person }): ReactElement {
         {isAdmin && !person.hasJoined && !person.archived && (
           <ListRow
             title="Hasn’t joined yet"
-            subtitle="An invite works for 7 days."
+            subtitle="An invite works for 7 days, and replaces any earlier one."
             icon={Send}
             tone="amber"
             trailing={
               <Button
-                label="Resend"
+                label="Send invite"
                 variant="secondary"
                 isCompact
                 isLoading={resendInvite.isPending}

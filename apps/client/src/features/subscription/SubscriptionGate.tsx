@@ -6,6 +6,8 @@ import { Button } from '../../ui/Button';
 import { Column } from '../../ui/Stack';
 import { StandalonePage } from '../../ui/StandalonePage';
 import { AccountHeading } from '../accounts/AccountHeading';
+import { DeleteOrganisationButton } from '../ownership/DeleteOrganisationButton';
+import { ExportCard } from '../ownership/ExportCard';
 import { SwitchUserRows } from '../settings/SwitchUserRows';
 import { CheckoutButton } from './CheckoutButton';
 
@@ -19,13 +21,19 @@ export function SubscriptionGate(): ReactElement {
 
   return (
     <StandalonePage>
-      <AccountHeading icon={Lock} title={getErrorCodeMessage('subscription_inactive')} message={`Nothing has been deleted. ${nextStep}`} />
+      <AccountHeading
+        icon={Lock}
+        title={getErrorCodeMessage('subscription_inactive')}
+        message={`Nothing has been deleted. ${nextStep}`}
+      />
       <Column gap={8}>
         {isAdmin && <CheckoutButton />}
         <Button label="Check again" variant="secondary" onPress={() => void refreshProfile()} />
         <Button label="Sign out" variant="text" onPress={() => void sessions.signOut(userId)} />
       </Column>
       <SwitchUserRows />
+      {isAdmin && <ExportCard />}
+      {isAdmin && <DeleteOrganisationButton />}
     </StandalonePage>
   );
 }

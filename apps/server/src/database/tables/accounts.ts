@@ -1,4 +1,5 @@
 import type { Role } from '@childcare/core/api/route.ts';
+import type { DeviceStatus } from '@childcare/core/serviceDevices/serviceDevice.ts';
 import type { SubscriptionStatus } from '@childcare/core/subscription/subscriptionAccess.ts';
 import type { ColumnType, Generated, JSONColumnType } from 'kysely';
 
@@ -12,6 +13,7 @@ export interface AccountTables {
     subscriptionLapsedAt: Date | null;
     subscriptionChangedAt: Date | null;
     billingReference: string | null;
+    enforcesDeviceRegister: boolean | null;
     createdAt: Date;
   };
   account: { id: string; email: string; passwordHash: string | null };
@@ -35,6 +37,15 @@ export interface AccountTables {
     previousRefreshTokenHash: string | null;
     createdAt: Date;
     refreshedAt: Date;
+  };
+  serviceDevice: {
+    id: Generated<string>;
+    orgId: string;
+    deviceId: string;
+    name: string;
+    status: DeviceStatus;
+    requesterId: string;
+    changedAt: Date;
   };
   emailCode: { email: string; codeHash: string; attemptCount: number; expiresAt: Date };
   rateLimit: { email: string; action: string; attemptCount: number; expiresAt: Date };

@@ -42,6 +42,7 @@ export async function getProfile({ database, actor }: ActorContext): Promise<Pro
     email: row.email,
     phone: row.phone,
     role: actor.role,
+    imageAccess: actor.imageAccess,
     organisation: {
       id: actor.orgId,
       name: row.organisationName,

@@ -18,5 +18,8 @@ export const MEDIA_VIEW_COLUMNS = [
 /** The caller has checked access to `row`, and has redacted `caption` and `fileName` for a parent. */
 export function mapMediaView(context: ActorContext, row: MediaViewRow): MediaView {
   const { id, kind, caption, fileName, width, height, bytes, thumbhash } = row;
-  return { id, kind, caption, fileName, width, height, bytes, thumbhash, links: createMediaLinks(context, row) };
+  const details = { id, kind, caption, fileName, width, height, bytes };
+  return context.actor.imageAccess === 'permitted'
+    ? { ...details, thumbhash, links: createMediaLinks(context, row) }
+    : { ...details, thumbhash: null, links: { thumbnail: null, preview: null, original: null } };
 }

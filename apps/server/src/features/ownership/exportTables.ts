@@ -6,7 +6,17 @@ import type { Database } from '../../database/database.ts';
 const BATCH_SIZE = 500;
 
 /** Credentials, device state and data derived from other tables. Every other table with `org_id` is exported. */
-const EXCLUDED_TABLE_NAMES = ['child_mention', 'document_search', 'invite', 'mutation', 'notification', 'organisation_export', 'profile_photo', 'push_token', 'session'];
+const EXCLUDED_TABLE_NAMES = [
+  'child_mention',
+  'document_search',
+  'invite',
+  'mutation',
+  'notification',
+  'organisation_export',
+  'profile_photo',
+  'push_token',
+  'session',
+];
 
 type Row = Record<string, unknown>;
 
@@ -19,7 +29,10 @@ export async function listExportedTableNames(database: Database): Promise<string
 }
 
 /** Reads a query in batches. `transaction` must be one, because a cursor lives only that long. */
-export async function* readBatches<Result>(transaction: Database, query: RawBuilder<unknown>): AsyncGenerator<Result[]> {
+export async function* readBatches<Result>(
+  transaction: Database,
+  query: RawBuilder<unknown>,
+): AsyncGenerator<Result[]> {
   await sql`declare export_cursor no scroll cursor for ${query}`.execute(transaction);
   while (true) {
     const { rows } = await sql<Result>`fetch ${sql.lit(BATCH_SIZE)} from export_cursor`.execute(transaction);
@@ -34,6 +47,9 @@ export async function* readBatches<Result>(transaction: Database, query: RawBuil
 function selectRows(tableName: string, orgId: string): RawBuilder<unknown> {
   if (tableName === 'app_user') {
     return sql`select app_user.*, email from app_user join account on account.id = account_id where org_id = ${orgId}`;
+  }
+  if (tableName === 'service_device') {
+    return sql`select id, name, status, requester_id, changed_at from service_device where org_id = ${orgId}`;
   }
   return sql`select * from ${sql.table(tableName)} where ${sql.ref(tableName === 'organisation' ? 'id' : 'org_id')} = ${orgId}`;
 }

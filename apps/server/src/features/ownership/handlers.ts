@@ -1,6 +1,7 @@
 import type { ownershipRoutes } from '@childcare/core/ownership/routes.ts';
 import { randomUUID } from 'node:crypto';
 import { requireSessionActor } from '../../access/actor.ts';
+import { requireImageAccess } from '../../access/routePolicy.ts';
 import { checkLink, signLink } from '../../access/signedLinks.ts';
 import { ForbiddenError, NotFoundError, UnauthenticatedError } from '../../http/errors.ts';
 import type { Handlers } from '../../http/handler.ts';
@@ -41,6 +42,7 @@ export const ownershipHandlers: Handlers<typeof ownershipRoutes> = {
     if (actor.role !== 'admin') {
       throw new ForbiddenError(`role ${actor.role} may not export the organisation`);
     }
+    requireImageAccess(actor);
     return streamOrganisationExport({ ...context, actor }, exportId, reply);
   },
 };
