@@ -7,12 +7,14 @@ import { seedForms } from './seedForms.ts';
 import { seedMessages } from './seedMessages.ts';
 import { seedNotices } from './seedNotices.ts';
 import { seedPeople } from './seedPeople.ts';
+import { seedServiceDevices } from './seedServiceDevices.ts';
 
 /** Creates a centre and a family day care with six weeks of history, dated relative to today. */
 export async function seedDemo(options: ServerOptions): Promise<void> {
   const demo = await createDemoContext(options);
   try {
     await seedPeople(demo);
+    await seedServiceDevices(demo);
     await seedAttendance(demo);
     await seedDocuments(demo);
     await seedEngagement(demo);

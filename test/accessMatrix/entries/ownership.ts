@@ -7,7 +7,9 @@ export default {
   startOrganisationExport: { ...OWN_ORGANISATION, createInput: () => ({}) },
   getOrganisationExport: {
     caller: 'admin',
-    createInput: async ({ admin }, server) => ({ exportId: (await server.createApiClient(admin).startOrganisationExport({})).exportId }),
+    createInput: async ({ admin }, server) => ({
+      exportId: (await server.createApiClient(admin).startOrganisationExport({})).exportId,
+    }),
   },
   downloadOrganisationExport: { publicReason: 'takes a link signed for an admin’s session' },
   getChildRetention: { caller: 'admin', createInput: ({ ownChild }) => ({ childId: ownChild.id }) },
@@ -26,5 +28,8 @@ export default {
       return { docId: document.id };
     },
   },
-  deleteOrganisation: { ...OWN_ORGANISATION, createInput: ({ organisation }) => ({ confirmationName: organisation.name }) },
+  deleteOrganisation: {
+    ...OWN_ORGANISATION,
+    createInput: ({ organisation }) => ({ confirmationName: organisation.name }),
+  },
 };

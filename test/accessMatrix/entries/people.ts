@@ -6,14 +6,19 @@ const OTHER_STAFF = ['otherOrganisationAdmin', 'otherRoomEducator'];
 const createPhotoSubject = ({ ownChild }) => ({ subjectType: 'child', subjectId: ownChild.id });
 
 export default {
-  moveChildren: { caller: 'admin', createInput: ({ ownChild, room }) => ({ roomId: room.id, childIds: [ownChild.id] }) },
+  moveChildren: {
+    caller: 'admin',
+    createInput: ({ ownChild, room }) => ({ roomId: room.id, childIds: [ownChild.id] }),
+  },
   setProfilePhoto: { caller: 'admin', createInput: createPhotoSubject, createBody: () => createPng() },
   removeProfilePhoto: { caller: 'admin', createInput: createPhotoSubject },
   getProfilePhoto: {
     caller: 'parent',
     async createInput(fixture, server) {
       await server.upload(fixture.admin, 'setProfilePhoto', createPhotoSubject(fixture), createPng());
-      return { photoId: (await server.createApiClient(fixture.admin).getChild({ childId: fixture.ownChild.id })).child.photoId };
+      return {
+        photoId: (await server.createApiClient(fixture.admin).getChild({ childId: fixture.ownChild.id })).child.photoId,
+      };
     },
   },
   listRoomChildren: { caller: 'educator', createInput: ({ room }) => ({ roomId: room.id }) },

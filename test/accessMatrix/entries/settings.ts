@@ -1,16 +1,24 @@
 import { TEST_PASSWORD } from '@childcare/test-support/factories/people.ts';
 
-const OWN_DATA = { caller: 'parent', permittedOutsiders: ['otherOrganisationAdmin', 'otherRoomEducator', 'otherFamilyParent'] };
+const OWN_DATA = {
+  caller: 'parent',
+  permittedOutsiders: ['otherOrganisationAdmin', 'otherRoomEducator', 'otherFamilyParent'],
+};
 const OWN_ORGANISATION = { caller: 'admin', createInput: () => ({}), permittedOutsiders: ['otherOrganisationAdmin'] };
 
 export default {
   updateProfile: { ...OWN_DATA, createInput: () => ({ name: 'Sam Lee', phone: '' }) },
-  changePassword: { ...OWN_DATA, createInput: () => ({ currentPassword: TEST_PASSWORD, newPassword: 'another long password' }) },
+  changePassword: {
+    ...OWN_DATA,
+    createInput: () => ({ currentPassword: TEST_PASSWORD, newPassword: 'another long password' }),
+  },
   listSessions: { ...OWN_DATA, createInput: () => ({}) },
   closeAccount: { ...OWN_DATA, createInput: () => ({ currentPassword: TEST_PASSWORD }) },
   revokeSession: {
     caller: 'parent',
-    createInput: async ({ parent }, server) => ({ sessionId: (await server.createApiClient(parent).listSessions({})).sessions[0].id }),
+    createInput: async ({ parent }, server) => ({
+      sessionId: (await server.createApiClient(parent).listSessions({})).sessions[0].id,
+    }),
   },
   listAuditEvents: {
     ...OWN_ORGANISATION,

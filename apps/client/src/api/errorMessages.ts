@@ -1,5 +1,6 @@
 import { ApiError, NetworkError } from '@childcare/core/api/errors.ts';
 import { MEDIA_ERROR_MESSAGES } from '@childcare/core/media/mediaLimits.ts';
+import { DEVICE_NOT_APPROVED_MESSAGE } from '@childcare/core/serviceDevices/serviceDevice.ts';
 
 const DEFAULT_MESSAGE = 'Something went wrong on our side. Try again.';
 
@@ -7,6 +8,7 @@ const DEFAULT_MESSAGE = 'Something went wrong on our side. Try again.';
 const ERROR_MESSAGES: Record<string, string> = {
   ...MEDIA_ERROR_MESSAGES,
   conversation_read_only: 'This conversation is now read-only.',
+  device_not_approved: DEVICE_NOT_APPROVED_MESSAGE,
   document_not_published: 'This document is no longer published.',
   document_status_conflict: 'Someone else has already moved this document on.',
   document_version_conflict: 'This was also changed on another device. Open it to check.',
@@ -19,6 +21,7 @@ const ERROR_MESSAGES: Record<string, string> = {
   invalid_text: 'The text has a character that can’t be saved. Retype any pasted part.',
   last_admin: 'Your organisation needs at least one admin.',
   network: 'Check your connection and try again.',
+  not_archived: 'Archive this first.',
   not_found: 'This is no longer here.',
   notice_scope_frozen: 'This notice is already posted. Withdraw it to post it to someone else.',
   notice_withdrawn: 'This notice has been withdrawn.',
@@ -27,6 +30,7 @@ const ERROR_MESSAGES: Record<string, string> = {
   session_ended: 'Sign in again to continue.',
   sign_up_disabled: 'New organisations can’t be created here.',
   subscription_inactive: "Your service's subscription is inactive",
+  subscription_not_canceled: 'Cancel your subscription in Billing first.',
   timeout: 'That took too long. Try again.',
   too_many_attempts: 'Too many tries. Wait 15 minutes and try again.',
 };

@@ -63,7 +63,7 @@ export async function loadUserScope(userId: string, dependencies: UserScopeDepen
     await sessions.setProfile(profile);
     const grants = listGrants(profile);
     if (listGrants(previousProfile).some((grant) => !grants.includes(grant))) {
-      await Promise.all([queryCache.clear(), device.imageCache.clear(userId)]);
+      await Promise.all([queryCache.clear(), device.images.clear(userId)]);
     }
     void queryClient.invalidateQueries();
   }

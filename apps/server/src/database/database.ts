@@ -7,6 +7,7 @@ import type { FormTables } from './tables/forms.ts';
 import type { MessageTables } from './tables/messages.ts';
 import type { NoticeTables } from './tables/notices.ts';
 import type { NotificationTables } from './tables/notifications.ts';
+import type { OwnershipTables } from './tables/ownership.ts';
 import type { PeopleTables } from './tables/people.ts';
 import type { ReadingTables } from './tables/reading.ts';
 
@@ -19,6 +20,7 @@ export interface Tables extends
   NoticeTables,
   MessageTables,
   NotificationTables,
+  OwnershipTables,
   PeopleTables,
   ReadingTables {}
 

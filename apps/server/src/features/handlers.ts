@@ -11,10 +11,13 @@ import { messageHandlers } from './messages/handlers.ts';
 import { noticeHandlers } from './notices/handlers.ts';
 import { notificationHandlers } from './notifications/handlers.ts';
 import { organisationHandlers } from './organisation/handlers.ts';
+import { ownershipHandlers } from './ownership/handlers.ts';
 import { pdfHandlers } from './pdf/handlers.ts';
 import { peopleHandlers } from './people/handlers.ts';
 import { privacyHandlers } from './privacy/handlers.ts';
 import { readingHandlers } from './reading/handlers.ts';
+import { rosterHandlers } from './roster/handlers.ts';
+import { serviceDeviceHandlers } from './serviceDevices/handlers.ts';
 import { settingsHandlers } from './settings/handlers.ts';
 import { subscriptionHandlers } from './subscription/handlers.ts';
 import { templateHandlers } from './templates/handlers.ts';
@@ -31,10 +34,13 @@ export const handlers: Handlers<Routes> = {
   ...noticeHandlers,
   ...notificationHandlers,
   ...organisationHandlers,
+  ...ownershipHandlers,
   ...pdfHandlers,
   ...peopleHandlers,
   ...privacyHandlers,
   ...readingHandlers,
+  ...rosterHandlers,
+  ...serviceDeviceHandlers,
   ...settingsHandlers,
   ...subscriptionHandlers,
   ...templateHandlers,

@@ -5,17 +5,21 @@ import { markFormOverdueJob, sendAdvanceReminderJob } from './forms/reminders.ts
 import { deleteRemovedMediaFilesJob } from './media/deleteRemovedMediaFiles.ts';
 import { deliverNotificationsJob } from './notifications/deliverNotifications.ts';
 import { checkPushReceiptsJob } from './notifications/pushTokens.ts';
+import { deleteChildJob } from './ownership/deleteChildJob.ts';
+import { deleteOrganisationJob } from './ownership/deleteOrganisationJob.ts';
 import { indexChildDocumentsJob } from './privacy/indexChildDocuments.ts';
 import { warnOfTrialEndJob } from './subscription/warnOfTrialEnd.ts';
 
 export const jobs: Job<never>[] = [
   checkPushReceiptsJob,
+  deleteChildJob,
+  deleteOrganisationJob,
   deleteRemovedMediaFilesJob,
   deliverNotificationsJob,
   indexChildDocumentsJob,
+  markFormOverdueJob,
+  sendAdvanceReminderJob,
   sendEmailCodeJob,
   sendInviteJob,
-  sendAdvanceReminderJob,
-  markFormOverdueJob,
   warnOfTrialEndJob,
 ];

@@ -10,10 +10,13 @@ import { messageRoutes } from '../messages/routes.ts';
 import { noticeRoutes } from '../notices/routes.ts';
 import { notificationRoutes } from '../notifications/routes.ts';
 import { organisationRoutes } from '../organisation/routes.ts';
+import { ownershipRoutes } from '../ownership/routes.ts';
 import { pdfRoutes } from '../pdf/routes.ts';
 import { peopleRoutes } from '../people/routes.ts';
 import { privacyRoutes } from '../privacy/routes.ts';
 import { readingRoutes } from '../reading/routes.ts';
+import { rosterRoutes } from '../roster/routes.ts';
+import { serviceDeviceRoutes } from '../serviceDevices/routes.ts';
 import { settingsRoutes } from '../settings/routes.ts';
 import { subscriptionRoutes } from '../subscription/routes.ts';
 import { templateRoutes } from '../templates/routes.ts';
@@ -31,10 +34,13 @@ export const routes = {
   ...noticeRoutes,
   ...notificationRoutes,
   ...organisationRoutes,
+  ...ownershipRoutes,
   ...pdfRoutes,
   ...peopleRoutes,
   ...privacyRoutes,
   ...readingRoutes,
+  ...rosterRoutes,
+  ...serviceDeviceRoutes,
   ...settingsRoutes,
   ...subscriptionRoutes,
   ...templateRoutes,

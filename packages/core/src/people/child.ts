@@ -1,5 +1,13 @@
 import { array, number, object, type InferType } from 'yup';
-import { booleanField, dateField, enumField, idField, idListField, requiredTextField, textField } from '../api/fields.ts';
+import {
+  booleanField,
+  dateField,
+  enumField,
+  idField,
+  idListField,
+  requiredTextField,
+  textField,
+} from '../api/fields.ts';
 
 /** Ordered from the strictest to the most permissive. */
 export const PHOTO_CONSENTS = ['none', 'own_family', 'group'] as const;
@@ -56,4 +64,7 @@ export function formatBookedWeekdays(bookedWeekdays: number[]): string {
   return WEEKDAY_LABELS.filter((_label, index) => bookedWeekdays.includes(index + 1)).join(', ') || 'No regular days';
 }
 
-export const roomMoveSchema = object({ roomId: idField('Choose a room'), childIds: idListField(200).min(1, 'Choose at least one child') });
+export const roomMoveSchema = object({
+  roomId: idField('Choose a room'),
+  childIds: idListField(200).min(1, 'Choose at least one child'),
+});

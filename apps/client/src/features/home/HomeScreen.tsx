@@ -16,6 +16,7 @@ import { NotificationBell } from '../notifications/NotificationBell';
 import { RoomPicker } from '../rooms/RoomPicker';
 import { getServiceName, getTimeZone } from '../rooms/serviceDetails';
 import { useRoomSelection } from '../rooms/useRoomSelection';
+import { DeviceRequestsBanner } from '../serviceDevices/DeviceRequestsBanner';
 import { AccountButton } from '../settings/AccountButton';
 import { DraftsRow } from './DraftsRow';
 import { QuickActions } from './QuickActions';
@@ -68,6 +69,7 @@ export function HomeScreen(): ReactElement {
         <UnreadMessagesRow />
         {hasDocumentsToReview && <ReviewQueueRow />}
       </RowGroup>
+      {role === 'admin' && <DeviceRequestsBanner />}
     </Screen>
   );
 }

@@ -18,6 +18,7 @@ import { RowGroup } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
 import { ParentInputSection } from '../forms/ParentInputSection';
+import { DeleteChildButton } from '../ownership/DeleteChildButton';
 import { useToday } from '../rooms/useToday';
 import { ArchiveButton } from './ArchiveButton';
 import { getRoomNames } from './describePerson';
@@ -71,6 +72,7 @@ function ChildProfile({ child, guardians }: RouteOutput<'getChild'>): ReactEleme
           onChange={(archived) => setArchived.mutate({ childId: child.id, archived })}
         />
       )}
+      {profile.role === 'admin' && child.archived && <DeleteChildButton child={child} />}
     </>
   );
 }

@@ -31,7 +31,14 @@ interface ChildChoicesProps {
 function ChildChoices({ roomId, value, onChange, error }: ChildChoicesProps): ReactElement {
   const query = useRoomChildren(roomId ? [roomId] : []);
   const today = useToday(roomId);
-  const selectAllButton = <Button label="Select all" variant="text" isCompact onPress={() => onChange(query.data?.map(({ id }) => id) ?? [])} />;
+  const selectAllButton = (
+    <Button
+      label="Select all"
+      variant="text"
+      isCompact
+      onPress={() => onChange(query.data?.map(({ id }) => id) ?? [])}
+    />
+  );
   return (
     <Section title="Children, oldest first" action={selectAllButton}>
       <FieldError message={error} />
@@ -48,7 +55,9 @@ function ChildChoices({ roomId, value, onChange, error }: ChildChoicesProps): Re
                   label={getFullName(child)}
                   description={formatAge(child.birthDate, today)}
                   isChecked={value.includes(child.id)}
-                  onPress={() => onChange(value.includes(child.id) ? value.filter((id) => id !== child.id) : [...value, child.id])}
+                  onPress={() =>
+                    onChange(value.includes(child.id) ? value.filter((id) => id !== child.id) : [...value, child.id])
+                  }
                 />
               ))}
           </Card>
@@ -62,7 +71,10 @@ export function MoveChildrenScreen(): ReactElement {
   const navigator = useNavigator();
   const roomOptions = useRoomOptions();
   const [sourceRoomId, setSourceRoomId] = useState(useRoomSelection().rooms[0]?.id);
-  const moveChildren = useRouteMutation('moveChildren', { invalidates: PEOPLE_ROUTE_NAMES, successMessage: 'Children moved' });
+  const moveChildren = useRouteMutation('moveChildren', {
+    invalidates: PEOPLE_ROUTE_NAMES,
+    successMessage: 'Children moved',
+  });
   const form = useSchemaForm<InferType<typeof roomMoveSchema>>({
     schema: roomMoveSchema,
     defaultValues: { childIds: [] },
@@ -78,7 +90,14 @@ export function MoveChildrenScreen(): ReactElement {
     <FormScreen title="Move children" submitLabel="Move" form={form}>
       <SelectField label="From" options={roomOptions} value={sourceRoomId} onChange={changeSourceRoom} />
       <FormField control={form.control} name="roomId">
-        {(field) => <SelectField label="To" hint="Their new educators can read their published stories" options={roomOptions.filter(({ value }) => value !== sourceRoomId)} {...field} />}
+        {(field) => (
+          <SelectField
+            label="To"
+            hint="Their new educators can read their published stories"
+            options={roomOptions.filter(({ value }) => value !== sourceRoomId)}
+            {...field}
+          />
+        )}
       </FormField>
       <FormField control={form.control} name="childIds">
         {(field) => <ChildChoices roomId={sourceRoomId} {...field} />}

@@ -38,5 +38,12 @@ export function PeopleRow({ name, photoId, details, wideDetail, badge, onPress }
       <Row style={{ width: 80, justifyContent: 'flex-end' }}>{badge}</Row>
     </Row>
   );
-  return <ListRow title={name} leading={<ProfileAvatar photoId={photoId} name={name} size={34} />} trailing={columns} onPress={onPress} />;
+  return (
+    <ListRow
+      title={name}
+      leading={<ProfileAvatar photoId={photoId} name={name} size={34} />}
+      trailing={columns}
+      onPress={onPress}
+    />
+  );
 }

@@ -55,6 +55,7 @@ export function PeopleScreen(): ReactElement {
       />
     ) : (
       <>
+        <IconButton icon={FileUp} label="Import a roster" onPress={() => navigator.open('RosterImport')} />
         {roomOptions.length > 1 && (
           <IconButton icon={ArrowLeftRight} label="Move children" onPress={() => navigator.open('MoveChildren')} />
         )}

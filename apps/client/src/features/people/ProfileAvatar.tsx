@@ -9,9 +9,16 @@ type Props = ComponentProps<typeof Avatar> & { size: number };
 
 function PhotoAvatar({ photoId, ...props }: Props & { photoId: string }): ReactElement {
   // A changed photo has a new id, so a fetched one is never fetched again.
-  const { data } = useQuery({ ...getRouteQueryOptions(useUserScope(), 'getProfilePhoto', { photoId }), staleTime: 'static' });
+  const { data } = useQuery({
+    ...getRouteQueryOptions(useUserScope(), 'getProfilePhoto', { photoId }),
+    staleTime: 'static',
+  });
   const { size } = props;
-  return data ? <Image source={data.dataUri} accessibilityLabel="" style={{ width: size, height: size, borderRadius: size / 2 }} /> : <Avatar {...props} />;
+  return data ? (
+    <Image source={data.dataUri} accessibilityLabel="" style={{ width: size, height: size, borderRadius: size / 2 }} />
+  ) : (
+    <Avatar {...props} />
+  );
 }
 
 /** The profile photo, or initials while there is none. */

@@ -25,7 +25,10 @@ export function ProfileHeader({ name, subtitle, isArchived, subject, photoId }: 
   return (
     <Row gap={14}>
       {isAdmin ? (
-        <Touchable aria-label={photoId ? 'Change profile photo' : 'Add profile photo'} onPress={() => setIsChangingPhoto(true)}>
+        <Touchable
+          aria-label={photoId ? 'Change profile photo' : 'Add profile photo'}
+          onPress={() => setIsChangingPhoto(true)}
+        >
           {avatar}
           <View style={{ position: 'absolute', right: -4, bottom: -4 }}>
             <IconTile icon={Camera} tone="neutral" size={28} />
@@ -41,7 +44,9 @@ export function ProfileHeader({ name, subtitle, isArchived, subject, photoId }: 
         <Text color="textSecondary">{subtitle}</Text>
         {isArchived && <Badge label="Archived" />}
       </Column>
-      {isChangingPhoto && <ProfilePhotoSheet subject={subject} hasPhoto={photoId !== null} onClose={() => setIsChangingPhoto(false)} />}
+      {isChangingPhoto && (
+        <ProfilePhotoSheet subject={subject} hasPhoto={photoId !== null} onClose={() => setIsChangingPhoto(false)} />
+      )}
     </Row>
   );
 }

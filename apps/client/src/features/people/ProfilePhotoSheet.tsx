@@ -14,7 +14,15 @@ import { PEOPLE_ROUTE_NAMES } from './peopleRouteNames';
 
 export type PhotoSubject = RouteInput<'setProfilePhoto'>;
 
-export function ProfilePhotoSheet({ subject, hasPhoto, onClose }: { subject: PhotoSubject; hasPhoto: boolean; onClose(): void }): ReactElement {
+export function ProfilePhotoSheet({
+  subject,
+  hasPhoto,
+  onClose,
+}: {
+  subject: PhotoSubject;
+  hasPhoto: boolean;
+  onClose(): void;
+}): ReactElement {
   const { api, device, invalidateRoutes } = useUserScope();
   const { picker, compressor, files } = device;
   const removePhoto = useRouteMutation('removeProfilePhoto', { invalidates: PEOPLE_ROUTE_NAMES });
@@ -28,7 +36,10 @@ export function ProfilePhotoSheet({ subject, hasPhoto, onClose }: { subject: Pho
       return;
     }
     const compressedUri = await compressor.compressPhoto(file.uri).catch(() => {
-      throw new ApiError(400, { code: 'photo_unreadable', message: `the picked file of kind ${file.kind} is not a readable photo` });
+      throw new ApiError(400, {
+        code: 'photo_unreadable',
+        message: `the picked file of kind ${file.kind} is not a readable photo`,
+      });
     });
     const filePath = await files.importFile(compressedUri);
     await api.upload('setProfilePhoto', subject, filePath, () => {}).finally(() => files.remove(filePath));
@@ -39,9 +50,24 @@ export function ProfilePhotoSheet({ subject, hasPhoto, onClose }: { subject: Pho
 
   return (
     <Sheet title="Profile photo" subtitle="Other families never see it." onClose={onClose}>
-      {picker.hasCamera && <Button label="Take a photo" icon={Camera} disabled={isPending} onPress={() => mutate('camera')} />}
-      <Button label="Choose from library" icon={Images} variant="secondary" isLoading={isPending} onPress={() => mutate('library')} />
-      {hasPhoto && <Button label="Remove photo" variant="danger" isLoading={removePhoto.isPending} onPress={() => removePhoto.mutate(subject, { onSuccess: onClose })} />}
+      {picker.hasCamera && (
+        <Button label="Take a photo" icon={Camera} disabled={isPending} onPress={() => mutate('camera')} />
+      )}
+      <Button
+        label="Choose from library"
+        icon={Images}
+        variant="secondary"
+        isLoading={isPending}
+        onPress={() => mutate('library')}
+      />
+      {hasPhoto && (
+        <Button
+          label="Remove photo"
+          variant="danger"
+          isLoading={removePhoto.isPending}
+          onPress={() => removePhoto.mutate(subject, { onSuccess: onClose })}
+        />
+      )}
       <FieldError message={error ? getErrorMessage(error) : undefined} />
     </Sheet>
   );

@@ -1,9 +1,9 @@
 import { ROLE_LABELS } from '@childcare/core/accounts/profile.ts';
 import Bell from 'lucide-react-native/icons/bell';
-import Building from 'lucide-react-native/icons/building';
 import Camera from 'lucide-react-native/icons/camera';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Megaphone from 'lucide-react-native/icons/megaphone';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import TabletSmartphone from 'lucide-react-native/icons/tablet-smartphone';
 import type { ReactElement } from 'react';
 import { useProfile } from '../../app/contexts';
@@ -13,7 +13,8 @@ import { RowGroup } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
 import { DocumentSettings } from '../documents/DocumentSettings';
-import { SignOutRow } from './SignOutRow';
+import { AccountSettings } from './AccountSettings';
+import { OrganisationSettings } from './OrganisationSettings';
 import { SwitchUserRows } from './SwitchUserRows';
 
 export function SettingsScreen(): ReactElement {
@@ -26,13 +27,19 @@ export function SettingsScreen(): ReactElement {
           title={profile.name}
           subtitle={`${ROLE_LABELS[profile.role]} · ${profile.email}`}
           leading={<Avatar name={profile.name} size={52} />}
+          onPress={() => navigator.open('Profile')}
         />
       </RowGroup>
       <SwitchUserRows />
       <RowGroup>
         <ListRow title="Notifications" icon={Bell} tone="rose" onPress={() => navigator.open('NotificationSettings')} />
-        {profile.role === 'admin' && (
-          <ListRow title="Services and rooms" icon={Building} tone="amber" onPress={() => navigator.open('Services')} />
+        {profile.role !== 'parent' && (
+          <ListRow
+            title="Service devices"
+            icon={ShieldCheck}
+            tone="violet"
+            onPress={() => navigator.open('ServiceDevices')}
+          />
         )}
         {profile.role !== 'parent' && (
           <ListRow
@@ -55,10 +62,9 @@ export function SettingsScreen(): ReactElement {
           onPress={() => navigator.open('WaitingToSend')}
         />
       </RowGroup>
+      {profile.role === 'admin' && <OrganisationSettings />}
       {profile.role === 'admin' && <DocumentSettings />}
-      <RowGroup>
-        <SignOutRow />
-      </RowGroup>
+      <AccountSettings />
     </Screen>
   );
 }

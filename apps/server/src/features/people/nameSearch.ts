@@ -8,4 +8,3 @@ export function containsWords(text: Expression<string>, search = ''): Predicate 
     where strpos(lower(unaccent(${text})), lower(unaccent(word))) = 0
   )`;
 }
-

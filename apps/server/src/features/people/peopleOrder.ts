@@ -21,7 +21,11 @@ export async function getOrderedPage<Table extends keyof Tables, Row extends { i
   const sortKey = decodeCursor(cursor, column === 'birthDate' ? dateSortKeySchema : textSortKeySchema);
   const operator = sql.raw(direction === 'asc' ? '>' : '<');
   const rows = await query
-    .where(sortKey ? sql<SqlBool>`(${sql.ref(column)}, id) ${operator} (${sortKey.value}, ${sortKey.id})` : sql<SqlBool>`true`)
+    .where(
+      sortKey
+        ? sql<SqlBool>`(${sql.ref(column)}, id) ${operator} (${sortKey.value}, ${sortKey.id})`
+        : sql<SqlBool>`true`,
+    )
     .orderBy(sql.ref(column), direction)
     .orderBy(sql.ref('id'), direction)
     .limit(PAGE_SIZE + 1)

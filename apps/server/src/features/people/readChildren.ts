@@ -19,11 +19,19 @@ function selectVisibleChildren({ database, actor }: ActorContext): SelectQueryBu
 export const listRoomChildren: Handler<'listRoomChildren'> = async (context, { roomId }) => {
   await requireRoom(context, roomId);
   return {
-    children: await selectVisibleChildren(context).where('roomId', '=', roomId).where('archived', '=', false).orderBy('firstName').orderBy('id').execute(),
+    children: await selectVisibleChildren(context)
+      .where('roomId', '=', roomId)
+      .where('archived', '=', false)
+      .orderBy('firstName')
+      .orderBy('id')
+      .execute(),
   };
 };
 
-export const listChildren: Handler<'listChildren'> = async (context, { search, roomId, archived = false, sort = 'firstName', direction, cursor }) => {
+export const listChildren: Handler<'listChildren'> = async (
+  context,
+  { search, roomId, archived = false, sort = 'firstName', direction, cursor },
+) => {
   let query = selectVisibleChildren(context);
   if (roomId !== undefined) {
     await requireRoom(context, roomId);

@@ -21,7 +21,10 @@ export async function insertEducatorRooms(
 }
 
 /** Locks the admins' rows, so that two admins cannot archive each other at once. */
-export async function requireAnotherAdmin(database: Database, { orgId, userId }: { orgId: string; userId: string }): Promise<void> {
+export async function requireAnotherAdmin(
+  database: Database,
+  { orgId, userId }: { orgId: string; userId: string },
+): Promise<void> {
   const admins = await database
     .selectFrom('appUser')
     .select('id')
