@@ -54,7 +54,7 @@ export function NoticeRow({ notice, today }: Props): ReactElement {
 export function NoticeCard({ notice, today }: Props): ReactElement {
   const time = formatTime(notice.publishedAt, today.timeZone);
   return (
-    <Card isPadded={false} style={{ marginBottom: 14 }}>
+    <Card isPadded={false} style={{ marginBottom: 16 }}>
       <NoticeListRow notice={notice} subtitle={`Notice · ${notice.scopeName} · ${time}`} />
     </Card>
   );

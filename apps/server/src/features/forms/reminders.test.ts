@@ -119,7 +119,7 @@ test('keeps markup and line breaks in a name as text in the e-mail, which has no
 });
 
 test('reminds once each across the end of daylight saving, with a second server that restarts', async () => {
-  // 5 pm in Sydney on the day after the 25-hour 4 April; the year keeps it ahead of the clock.
+  // The form is due at 5 pm in Sydney on the day after the 25-hour 4 April.
   await server.clock.setTime('2032-04-01T00:00:00Z');
   const { countRemindersAt } = await createPendingForm({ dueAt: '2032-04-05T07:00:00.000Z' });
   const counts = [];

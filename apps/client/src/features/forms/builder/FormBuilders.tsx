@@ -1,6 +1,7 @@
 import { getInstant } from '@childcare/core/dates/calendarDate.ts';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
+import { getErrorCodeMessage } from '../../../api/errorMessages';
 import { FormScreen } from '../../../api/FormScreen';
 import { useSchemaForm, type SchemaForm } from '../../../api/useSchemaForm';
 import { useUserRecords, useUserScope } from '../../../app/contexts';
@@ -35,6 +36,12 @@ function useSaveForm(formId: string): { save(draft: FormDraft): Promise<boolean>
     return true;
   }
   return { save, sheet };
+}
+
+/** A long form's invalid field can be off screen, so the footer reports it too. */
+function useErrorMessage({ control, errorMessage }: SchemaForm<FormDraft>): string | undefined {
+  const { errors } = useFormState({ control });
+  return errorMessage ?? (Object.keys(errors).length > 0 ? getErrorCodeMessage('invalid_input') : undefined);
 }
 
 /** Stores every change. It is a component so that typing re-renders nothing else. */
@@ -93,9 +100,10 @@ export function NewFormBuilder({ formId, initialDraft }: Props): ReactElement {
       }
     },
   });
+  const errorMessage = useErrorMessage(form);
   return (
     // The draft is stored, so leaving needs no confirmation.
-    <FormScreen title="New form" submitLabel="Send form" form={{ ...form, isDirty: false }}>
+    <FormScreen title="New form" submitLabel="Send form" form={{ ...form, errorMessage, isDirty: false }}>
       <DraftAutosave formId={formId} form={form} />
       <BuilderFields form={form} isNew />
       <DiscardDraftButton formId={formId} />
@@ -118,8 +126,9 @@ export function SentFormEditor({ formId, initialDraft, isFrozen }: Props & { isF
       }
     },
   });
+  const errorMessage = useErrorMessage(form);
   return (
-    <FormScreen title="Edit form" submitLabel="Save changes" form={form}>
+    <FormScreen title="Edit form" submitLabel="Save changes" form={{ ...form, errorMessage }}>
       <BuilderFields form={form} isFrozen={isFrozen} />
       {sheet}
     </FormScreen>
