@@ -23,8 +23,18 @@ export interface FakeBilling extends BillingProvider {
 export function createFakeBilling(clock: Clock): FakeBilling {
   let attachedApp: FastifyInstance | undefined;
 
-  async function emitEvent(orgId: string, status: SubscriptionStatus, occurredAt = new Date(clock.now())): Promise<void> {
-    const event: SubscriptionEvent = { orgId, billingReference: null, status, occurredAt, renewsAt: addMonths(occurredAt, 1) };
+  async function emitEvent(
+    orgId: string,
+    status: SubscriptionStatus,
+    occurredAt = new Date(clock.now()),
+  ): Promise<void> {
+    const event: SubscriptionEvent = {
+      orgId,
+      billingReference: null,
+      status,
+      occurredAt,
+      renewsAt: addMonths(occurredAt, 1),
+    };
     const response = await attachedApp?.inject({ method: 'POST', url: '/billing/events', payload: event });
     if (response?.statusCode !== 200) {
       throw new Error(`the webhook answered with status ${response?.statusCode}`);
@@ -46,9 +56,15 @@ export function createFakeBilling(clock: Clock): FakeBilling {
       for (const [name, { status, ageInDays }] of Object.entries(OUTCOMES)) {
         app.get<{ Params: { orgId: string } }>(`/fake-billing/:orgId/${name}`, async ({ params }, reply) => {
           // A simulated event may be dated before the last one, and must apply all the same.
-          await dependencies.database.updateTable('organisation').set({ subscriptionChangedAt: null, subscriptionLapsedAt: null }).where('id', '=', params.orgId).execute();
+          await dependencies.database
+            .updateTable('organisation')
+            .set({ subscriptionChangedAt: null, subscriptionLapsedAt: null })
+            .where('id', '=', params.orgId)
+            .execute();
           await emitEvent(params.orgId, status, subDays(clock.now(), ageInDays));
-          return reply.type('text/html').send(renderCheckoutPage('Done', { paragraphs: ['You can go back to the app.'], actions: [] }));
+          return reply
+            .type('text/html')
+            .send(renderCheckoutPage('Done', { paragraphs: ['You can go back to the app.'], actions: [] }));
         });
       }
     },

@@ -31,7 +31,10 @@ beforeAll(async () => {
   const { profile } = await server.createApiClient().signIn((await getDemo(server)).admin);
   admin = { id: profile.userId, orgId: profile.organisation.id };
   otherOrganisation = await createTwoFamilies(server, { name: 'Other organisation' });
-  await updateRow(server, 'organisation', admin.orgId, { subscriptionStatus: 'canceled', subscriptionLapsedAt: new Date(0) });
+  await updateRow(server, 'organisation', admin.orgId, {
+    subscriptionStatus: 'canceled',
+    subscriptionLapsedAt: new Date(0),
+  });
   files = await downloadExport(admin);
 }, 300_000);
 
@@ -42,7 +45,11 @@ test.each([
   ['form_assignment', 'formAssignment'],
   ['app_user', 'appUser'],
 ])('exports every row of %s while the subscription is lapsed', async (fileName, tableName) => {
-  const storedRows = await server.database.selectFrom(tableName).select('orgId').where('orgId', '=', admin.orgId).execute();
+  const storedRows = await server.database
+    .selectFrom(tableName)
+    .select('orgId')
+    .where('orgId', '=', admin.orgId)
+    .execute();
 
   expect(storedRows.length).toBeGreaterThan(0);
   expect(readJson(fileName)).toHaveLength(storedRows.length);
@@ -51,11 +58,16 @@ test.each([
 test('exports each media file at its stored size', () => {
   const media = readJson('media');
 
-  expect(media.map(({ docId, id }) => files[`media/${docId}/${id}.jpg`].length)).toEqual(media.map(({ bytes }) => bytes));
+  expect(media.map(({ docId, id }) => files[`media/${docId}/${id}.jpg`].length)).toEqual(
+    media.map(({ bytes }) => bytes),
+  );
 });
 
 test('exports no credential and nothing of another organisation', () => {
-  const text = Object.keys(files).filter((name) => name.startsWith('json/')).map((name) => strFromU8(files[name])).join();
+  const text = Object.keys(files)
+    .filter((name) => name.startsWith('json/'))
+    .map((name) => strFromU8(files[name]))
+    .join();
 
   expect(text).not.toMatch(new RegExp(`argon2|Hash"|[tT]oken"|${otherOrganisation.organisation.id}`));
 });

@@ -9,7 +9,11 @@ const GATE_MESSAGE = "Your service's subscription is inactive";
 
 async function createLapsedOrganisation(dayCount) {
   const fixture = await createTwoFamilies(server);
-  await server.billingProvider.emitEvent(fixture.organisation.id, 'canceled', new Date(server.clock.now() - dayCount * 86_400_000));
+  await server.billingProvider.emitEvent(
+    fixture.organisation.id,
+    'canceled',
+    new Date(server.clock.now() - dayCount * 86_400_000),
+  );
   return fixture;
 }
 

@@ -17,7 +17,10 @@ async function openDraft(page, server, values = {}) {
 
 test('writes a story in a template and publishes it without the empty section', async ({ page, server }) => {
   const { organisation, educator, parent } = await createTwoFamilies(server);
-  const bodySkeleton = ['What happened', 'Where to next?'].map((heading) => ({ heading, prompt: 'Say "more" </style>' }));
+  const bodySkeleton = ['What happened', 'Where to next?'].map((heading) => ({
+    heading,
+    prompt: 'Say "more" </style>',
+  }));
   await createTemplate(server, { organisation, name: 'Our story', bodySkeleton });
   await signIn(page, educator);
   await page.getByRole('button', { name: 'New document' }).first().click();

@@ -18,5 +18,7 @@ test('deletes an archived child after their name is typed', async ({ page, serve
   await page.getByLabel('Type “Mia Walker” to confirm').fill('Mia Walker');
   await page.getByRole('button', { name: 'Delete for good' }).click();
 
-  await expect.poll(() => server.database.selectFrom('child').select('id').where('id', '=', ownChild.id).execute()).toEqual([]);
+  await expect
+    .poll(() => server.database.selectFrom('child').select('id').where('id', '=', ownChild.id).execute())
+    .toEqual([]);
 });

@@ -139,7 +139,8 @@ async function publishWithNewPhoto() {
 test('publishes only after the upload has finished', async () => {
   const { document, phone } = await openDraft();
   const uploadGate = Promise.withResolvers();
-  phone.network.intercept = (request, forward) => (request.path.startsWith('/media/') ? uploadGate.promise.then(forward) : forward());
+  phone.network.intercept = (request, forward) =>
+    request.path.startsWith('/media/') ? uploadGate.promise.then(forward) : forward();
   phone.picker.results.push([phone.picker.createFile()]);
   await publishWithNewPhoto();
   await waitForToast(phone, 'Will publish once uploads finish');

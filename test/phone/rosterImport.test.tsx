@@ -6,7 +6,9 @@ import { screen } from '@testing-library/react-native';
 
 async function chooseRoster(text) {
   const { phone } = await launchApp({ user: (await createOrganisation(server)).admin, path: 'people' });
-  phone.picker.results.push([phone.picker.createFile({ kind: 'file', name: 'roster.csv', content: Buffer.from(text) })]);
+  phone.picker.results.push([
+    phone.picker.createFile({ kind: 'file', name: 'roster.csv', content: Buffer.from(text) }),
+  ]);
   await press('Import a roster');
   await press('Choose a file');
 }

@@ -26,7 +26,9 @@ test('shows a wrong current password beside its field', async () => {
 
 test('switches an educator to their parent role', async () => {
   const { educator, ownChild } = await createTwoFamilies(server);
-  await updateRow(server, 'appUser', (await createParent(server, { children: [ownChild] })).id, { accountId: educator.accountId });
+  await updateRow(server, 'appUser', (await createParent(server, { children: [ownChild] })).id, {
+    accountId: educator.accountId,
+  });
   await launchApp({ user: educator, path: 'settings' });
 
   await press(/^Parent/);

@@ -20,7 +20,11 @@ function openLapsed(role, dayCount) {
   return async ({ page, server, signIn }) => {
     const fixture = await createTwoFamilies(server);
     await signIn(fixture[role]);
-    await server.billingProvider.emitEvent(fixture.organisation.id, 'past_due', new Date(Date.now() - dayCount * 86_400_000));
+    await server.billingProvider.emitEvent(
+      fixture.organisation.id,
+      'past_due',
+      new Date(Date.now() - dayCount * 86_400_000),
+    );
     await page.reload();
     await page.getByText('subscription is inactive').waitFor();
   };

@@ -3,13 +3,21 @@ import { applyTemplate } from '@childcare/core/templates/applyTemplate.ts';
 import { installBundledFrameworks } from '@childcare/server/features/frameworks/installBundledFrameworks.ts';
 import { installBuiltInTemplates } from '@childcare/server/features/templates/installBuiltInTemplates.ts';
 import { defineScreenshots } from '@childcare/test-support/browser/defineScreenshots.ts';
-import { buildMediaDetails, createDraft, createSubmittedDocument, editDocument } from '@childcare/test-support/factories/documents.ts';
+import {
+  buildMediaDetails,
+  createDraft,
+  createSubmittedDocument,
+  editDocument,
+} from '@childcare/test-support/factories/documents.ts';
 import { createChild, createRoom, createTwoFamilies } from '@childcare/test-support/factories/people.ts';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-const PHOTO_PATHS = ['honey-bee', 'dandelions', 'paint-brushes'].map((name) => path.join(import.meta.dirname, `../../dev/demo/photos/${name}.jpg`));
-const STORY_TEXT = 'Mia spotted a bee in the asters and called Noah over. Together they followed it along the fence, counting each flower.';
+const PHOTO_PATHS = ['honey-bee', 'dandelions', 'paint-brushes'].map((name) =>
+  path.join(import.meta.dirname, `../../dev/demo/photos/${name}.jpg`),
+);
+const STORY_TEXT =
+  'Mia spotted a bee in the asters and called Noah over. Together they followed it along the fence, counting each flower.';
 
 async function createCentre(server) {
   const fixture = await createTwoFamilies(server);
@@ -89,9 +97,19 @@ defineScreenshots({
     await page.getByRole('textbox', { name: 'Title' }).fill('Following a bee');
     await clickButton(page, /also changed on another device/);
   }),
-  'editor-publish-check': createAdminScenario('Add a title', () => 'editor', (page) => clickButton(page, /^Publish$/)),
-  'editor-actions': createAdminScenario('Return with a note', async (centre, server) => `editor/${(await submitStory(centre, server)).id}`, (page) => clickButton(page, 'More actions')),
-  'review-queue': createAdminScenario('Where do the bees go?', (centre, server) => submitStory(centre, server).then(() => 'review')),
+  'editor-publish-check': createAdminScenario(
+    'Add a title',
+    () => 'editor',
+    (page) => clickButton(page, /^Publish$/),
+  ),
+  'editor-actions': createAdminScenario(
+    'Return with a note',
+    async (centre, server) => `editor/${(await submitStory(centre, server)).id}`,
+    (page) => clickButton(page, 'More actions'),
+  ),
+  'review-queue': createAdminScenario('Where do the bees go?', (centre, server) =>
+    submitStory(centre, server).then(() => 'review'),
+  ),
   'review-queue-empty': createAdminScenario('Nothing to review', () => 'review'),
   templates: createAdminScenario('Jotting', () => 'settings/templates'),
   template: createAdminScenario('Section 1', ({ templates }) => `settings/template/${templates[0].id}`),

@@ -11,11 +11,17 @@ const USAGE = `Usage, with DATABASE_URL set:
   npm run billing -- overdue REFERENCE
   npm run billing -- cancel REFERENCE`;
 
-const STATUSES_BY_COMMAND = new Map([['paid', 'active'], ['overdue', 'past_due'], ['cancel', 'canceled']] as const);
+const STATUSES_BY_COMMAND = new Map([
+  ['paid', 'active'],
+  ['overdue', 'past_due'],
+  ['cancel', 'canceled'],
+] as const);
 
 async function runCommand(database: Database, [command = '', reference = '', paidUntil = '']: string[]): Promise<void> {
   const referenceColumn = sql<string>`upper(left(id::text, 8))`;
-  const query = database.selectFrom('organisation').select([referenceColumn.as('reference'), 'name', 'subscriptionStatus', 'subscriptionRenewsAt']);
+  const query = database
+    .selectFrom('organisation')
+    .select([referenceColumn.as('reference'), 'name', 'subscriptionStatus', 'subscriptionRenewsAt']);
   if (command === 'list') {
     return console.table(await query.orderBy('subscriptionRenewsAt').execute());
   }
@@ -28,8 +34,17 @@ async function runCommand(database: Database, [command = '', reference = '', pai
   if (!organisation || otherMatches.length > 0) {
     throw new Error(`REFERENCE ${reference} matches ${organisation ? 'several organisations' : 'no organisation'}`);
   }
-  const renewsAt = status === 'active' ? getInstant(addCalendarDays(paidUntil, 1), '00:00', 'Australia/Perth') : organisation.subscriptionRenewsAt;
-  await applySubscriptionEvent(database, { orgId: organisation.id, billingReference: null, status, renewsAt, occurredAt: new Date() });
+  const renewsAt =
+    status === 'active'
+      ? getInstant(addCalendarDays(paidUntil, 1), '00:00', 'Australia/Perth')
+      : organisation.subscriptionRenewsAt;
+  await applySubscriptionEvent(database, {
+    orgId: organisation.id,
+    billingReference: null,
+    status,
+    renewsAt,
+    occurredAt: new Date(),
+  });
   console.table(await matchingQuery.execute());
 }
 

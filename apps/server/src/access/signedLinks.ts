@@ -12,7 +12,9 @@ export interface LinkParameters {
 }
 
 function createSignature({ settings }: Context, path: string, sessionId: string, expiresAt: number): string {
-  return createHmac('sha256', settings.signingSecret).update(`link:${path}:${sessionId}:${expiresAt}`).digest('base64url');
+  return createHmac('sha256', settings.signingSecret)
+    .update(`link:${path}:${sessionId}:${expiresAt}`)
+    .digest('base64url');
 }
 
 /** Lets the caller's session open `path` for 15 minutes without a token. The route still checks that session's access. */
@@ -22,7 +24,11 @@ export function signLink(context: ActorContext, path: string): string {
   return `${path}?sessionId=${sessionId}&expiresAt=${expiresAt}&signature=${createSignature(context, path, sessionId, expiresAt)}`;
 }
 
-export function checkLink(context: Context, path: string, { sessionId, expiresAt, signature }: LinkParameters): 'valid' | 'expired' | 'invalid' {
+export function checkLink(
+  context: Context,
+  path: string,
+  { sessionId, expiresAt, signature }: LinkParameters,
+): 'valid' | 'expired' | 'invalid' {
   const expectedSignature = Buffer.from(createSignature(context, path, sessionId, expiresAt));
   const actualSignature = Buffer.from(signature);
   if (actualSignature.length !== expectedSignature.length || !timingSafeEqual(actualSignature, expectedSignature)) {

@@ -5,7 +5,11 @@ import type { BillingProvider } from './billingProvider.ts';
 export function createInvoiceBillingProvider(paymentDetails: string): BillingProvider {
   return {
     createCheckout: async (orgId) => ({
-      paragraphs: [paymentDetails, `Payment reference: ${orgId.slice(0, 8).toUpperCase()}`, 'Your subscription is updated once the payment has been received.'],
+      paragraphs: [
+        paymentDetails,
+        `Payment reference: ${orgId.slice(0, 8).toUpperCase()}`,
+        'Your subscription is updated once the payment has been received.',
+      ],
       actions: [],
     }),
     async handleEvent() {

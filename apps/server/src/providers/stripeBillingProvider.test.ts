@@ -18,10 +18,11 @@ let server;
 // Answers the three endpoints that the provider calls, in the shapes of the SDK's types.
 const stripeApi = createServer(async (request, response) => {
   requests.push({ url: request.url, parameters: Object.fromEntries(new URLSearchParams(await text(request))) });
-  const body = {
-    '/v1/checkout/sessions': { id: 'cs_1', url: 'https://checkout.example.com/pay' },
-    '/v1/billing_portal/sessions': { id: 'bps_1', url: 'https://billing.example.com/portal' },
-  }[request.url] ?? subscriptionsById.get(request.url.replace('/v1/subscriptions/', ''));
+  const body =
+    {
+      '/v1/checkout/sessions': { id: 'cs_1', url: 'https://checkout.example.com/pay' },
+      '/v1/billing_portal/sessions': { id: 'bps_1', url: 'https://billing.example.com/portal' },
+    }[request.url] ?? subscriptionsById.get(request.url.replace('/v1/subscriptions/', ''));
   response.writeHead(body ? 200 : 404, { 'content-type': 'application/json', connection: 'close' });
   response.end(JSON.stringify(body ?? { error: { type: 'invalid_request_error', code: 'resource_missing' } }));
 });
@@ -30,8 +31,16 @@ beforeAll(async () => {
   await once(stripeApi.listen(0, '127.0.0.1'), 'listening');
   const clock = new TestClock(Date.now());
   const address = { host: '127.0.0.1', port: stripeApi.address().port, protocol: 'http' };
-  const settings = { secretKey: 'sk_test', webhookSecret: WEBHOOK_SECRET, priceId: 'price_1', returnUrl: 'http://localhost/app' };
-  server = await startTestServer({ clock, billingProvider: createStripeBillingProvider({ ...settings, clock, address }) });
+  const settings = {
+    secretKey: 'sk_test',
+    webhookSecret: WEBHOOK_SECRET,
+    priceId: 'price_1',
+    returnUrl: 'http://localhost/app',
+  };
+  server = await startTestServer({
+    clock,
+    billingProvider: createStripeBillingProvider({ ...settings, clock, address }),
+  });
 });
 
 afterAll(async () => {
@@ -41,19 +50,35 @@ afterAll(async () => {
 
 function createSubscription({ organisation }, status) {
   const items = { data: [{ current_period_end: Date.parse(PERIOD_END) / 1000 }] };
-  const subscription = { id: `sub_${randomUUID()}`, customer: 'cus_1', status, metadata: { orgId: organisation.id }, items };
+  const subscription = {
+    id: `sub_${randomUUID()}`,
+    customer: 'cus_1',
+    status,
+    metadata: { orgId: organisation.id },
+    items,
+  };
   subscriptionsById.set(subscription.id, subscription);
   return subscription;
 }
 
 async function sendEvent(subscription, secret = WEBHOOK_SECRET) {
-  const payload = JSON.stringify({ id: 'evt_1', object: 'event', type: 'customer.subscription.updated', data: { object: subscription } }, null, 2);
-  const headers = { 'content-type': 'application/json', 'stripe-signature': Stripe.webhooks.generateTestHeaderString({ payload, secret }) };
+  const payload = JSON.stringify(
+    { id: 'evt_1', object: 'event', type: 'customer.subscription.updated', data: { object: subscription } },
+    null,
+    2,
+  );
+  const headers = {
+    'content-type': 'application/json',
+    'stripe-signature': Stripe.webhooks.generateTestHeaderString({ payload, secret }),
+  };
   return (await fetch(`${server.url}/billing/events`, { method: 'POST', headers, body: payload })).status;
 }
 
 async function createSubscriber() {
-  const fixture = await createTwoFamilies(server, { subscriptionStatus: 'trialing', subscriptionRenewsAt: new Date(PERIOD_END) });
+  const fixture = await createTwoFamilies(server, {
+    subscriptionStatus: 'trialing',
+    subscriptionRenewsAt: new Date(PERIOD_END),
+  });
   const subscription = createSubscription(fixture, 'active');
   await sendEvent(subscription);
   return { ...fixture, subscription };
@@ -89,7 +114,10 @@ test('stays active when an older past_due event arrives twice', async () => {
 
   const statuses = [await sendEvent(olderState), await sendEvent(olderState)];
 
-  expect({ statuses, ...(await getSubscription(subscriber)) }).toMatchObject({ statuses: [200, 200], subscriptionStatus: 'active' });
+  expect({ statuses, ...(await getSubscription(subscriber)) }).toMatchObject({
+    statuses: [200, 200],
+    subscriptionStatus: 'active',
+  });
 });
 
 test('ignores the cancellation of a replaced subscription', async () => {

@@ -27,10 +27,20 @@ interface StripeSettings {
 }
 
 function createStripeCheckout(label: string, url: string | null): Checkout {
-  return { paragraphs: ['Payments are handled by Stripe. We never see your card details.'], actions: url ? [{ label, url }] : [] };
+  return {
+    paragraphs: ['Payments are handled by Stripe. We never see your card details.'],
+    actions: url ? [{ label, url }] : [],
+  };
 }
 
-export function createStripeBillingProvider({ secretKey, webhookSecret, priceId, returnUrl, clock, address }: StripeSettings): BillingProvider {
+export function createStripeBillingProvider({
+  secretKey,
+  webhookSecret,
+  priceId,
+  returnUrl,
+  clock,
+  address,
+}: StripeSettings): BillingProvider {
   const stripe = new Stripe(secretKey, { telemetry: false, ...address });
 
   return {
@@ -54,21 +64,31 @@ export function createStripeBillingProvider({ secretKey, webhookSecret, priceId,
     },
 
     async handleEvent({ body, headers }) {
-      const event = await stripe.webhooks.constructEventAsync(body, headers['stripe-signature'] ?? '', webhookSecret).catch(() => {
-        throw new InvalidInputError('invalid_signature', 'the stripe-signature header does not match the body');
-      });
+      const event = await stripe.webhooks
+        .constructEventAsync(body, headers['stripe-signature'] ?? '', webhookSecret)
+        .catch(() => {
+          throw new InvalidInputError('invalid_signature', 'the stripe-signature header does not match the body');
+        });
       if (!event.type.startsWith('customer.subscription.')) {
         return null;
       }
       // Events repeat and arrive out of order, so only their subscription id is used.
       const occurredAt = new Date(clock.now());
-      const { id, status, metadata, items } = await stripe.subscriptions.retrieve((event.data.object as Stripe.Subscription).id);
+      const { id, status, metadata, items } = await stripe.subscriptions.retrieve(
+        (event.data.object as Stripe.Subscription).id,
+      );
       const [item] = items.data;
       const mappedStatus = STATUSES[status];
       if (!metadata.orgId || !item || !mappedStatus) {
         return null;
       }
-      return { orgId: metadata.orgId, billingReference: id, status: mappedStatus, renewsAt: new Date(item.current_period_end * 1000), occurredAt };
+      return {
+        orgId: metadata.orgId,
+        billingReference: id,
+        status: mappedStatus,
+        renewsAt: new Date(item.current_period_end * 1000),
+        occurredAt,
+      };
     },
   };
 }

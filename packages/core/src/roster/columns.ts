@@ -21,7 +21,10 @@ export type RosterField = keyof typeof ROSTER_FIELD_LABELS;
 export const ROSTER_FIELDS = Object.keys(ROSTER_FIELD_LABELS) as RosterField[];
 
 const GUARDIAN = '(?:parent|guardian|carer|parentguardian)s?';
-const GUARDIAN_PREFIXES = { guardian1: `(?:${GUARDIAN}1?|(?:primary|first)${GUARDIAN})`, guardian2: `(?:${GUARDIAN}2|second(?:ary)?${GUARDIAN})` };
+const GUARDIAN_PREFIXES = {
+  guardian1: `(?:${GUARDIAN}1?|(?:primary|first)${GUARDIAN})`,
+  guardian2: `(?:${GUARDIAN}2|second(?:ary)?${GUARDIAN})`,
+};
 const EMAIL = 'email(?:address)?';
 const PHONE = '(?:phone|mobile|mobilephone)(?:number)?';
 const FIRST_NAME = '(?:firstname|givennames?)';
@@ -57,9 +60,13 @@ export function countRecognisedHeaders(cells: string[]): number {
 /** What the admin must fix in the columns before any row can be read. */
 export function listColumnErrors(fields: RosterField[]): string[] {
   const requiredFields: RosterField[] = [fields.includes('fullName') ? 'fullName' : 'firstName', 'birthDate', 'room'];
-  const repeatedFields = new Set(fields.filter((field, index) => field !== 'ignored' && fields.indexOf(field) !== index));
+  const repeatedFields = new Set(
+    fields.filter((field, index) => field !== 'ignored' && fields.indexOf(field) !== index),
+  );
   return [
-    ...requiredFields.filter((field) => !fields.includes(field)).map((field) => `Choose the column for “${ROSTER_FIELD_LABELS[field]}”.`),
+    ...requiredFields
+      .filter((field) => !fields.includes(field))
+      .map((field) => `Choose the column for “${ROSTER_FIELD_LABELS[field]}”.`),
     ...[...repeatedFields].map((field) => `More than one column is “${ROSTER_FIELD_LABELS[field]}”. Keep one.`),
   ];
 }

@@ -26,7 +26,11 @@ export function parseBirthDate(cell: string, today: string): { birthDate: string
   const birthDate = parseWithPatterns(text, /^\d{4} /.test(text) ? ['yyyy M d'] : DAY_FIRST_PATTERNS, today);
   if (birthDate === undefined) {
     const isMonthFirst = parseWithPatterns(text, MONTH_FIRST_PATTERNS, today) !== undefined;
-    return { error: isMonthFirst ? `“${cell}” has the month first. Dates must be day first, such as 25/12/2024.` : `There is no such date as “${cell}”.` };
+    return {
+      error: isMonthFirst
+        ? `“${cell}” has the month first. Dates must be day first, such as 25/12/2024.`
+        : `There is no such date as “${cell}”.`,
+    };
   }
   if (birthDate > today || Number(birthDate.slice(0, 4)) < Number(today.slice(0, 4)) - MAX_AGE_YEAR_COUNT) {
     return { error: `“${cell}” can’t be a child’s date of birth.` };

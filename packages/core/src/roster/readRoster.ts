@@ -47,7 +47,11 @@ export function getNameKey(name: string): string {
   return listWordKeys(name).join('') || name;
 }
 
-export function getChildKey({ firstName, lastName, birthDate }: Pick<RosterChild, 'firstName' | 'lastName' | 'birthDate'>): string {
+export function getChildKey({
+  firstName,
+  lastName,
+  birthDate,
+}: Pick<RosterChild, 'firstName' | 'lastName' | 'birthDate'>): string {
   return `${getNameKey(`${firstName} ${lastName}`)} ${birthDate}`;
 }
 
@@ -56,7 +60,9 @@ function listFieldErrors(schema: AnyObjectSchema, values: Record<string, string 
     schema.validateSync(values, { abortEarly: false });
     return [];
   } catch (error) {
-    return (error as ValidationError).inner.map(({ path = '', message }) => (values[path] ? `${message}: “${values[path]}”.` : `${message}.`));
+    return (error as ValidationError).inner.map(({ path = '', message }) =>
+      values[path] ? `${message}: “${values[path]}”.` : `${message}.`,
+    );
   }
 }
 
@@ -66,7 +72,11 @@ function readName(getCell: GetCell): ChildName {
   if (getCell('firstName') !== '' || getCell('fullName') === '') {
     return { firstName: getCell('firstName'), lastName: getCell('lastName'), preferredName };
   }
-  const [firstName = '', ...lastNames] = getCell('fullName').split(/\s*,\s*/).reverse().join(' ').split(' ');
+  const [firstName = '', ...lastNames] = getCell('fullName')
+    .split(/\s*,\s*/)
+    .reverse()
+    .join(' ')
+    .split(' ');
   return { firstName, lastName: getCell('lastName') || lastNames.join(' '), preferredName };
 }
 
@@ -90,14 +100,18 @@ function readRow(getCell: GetCell, rowNumber: number, today: string): RosterChil
     ...listFieldErrors(roomNameSchema, { name: getCell('room') }),
     ...guardians.flatMap((guardian) => listFieldErrors(guardianSchema, { ...guardian })),
   ];
-  return messages.length > 0 || 'error' in parsedDate ? messages : { rowNumber, ...name, ...parsedDate, roomName: getCell('room'), guardians };
+  return messages.length > 0 || 'error' in parsedDate
+    ? messages
+    : { rowNumber, ...name, ...parsedDate, roomName: getCell('room'), guardians };
 }
 
 /** The row with the most recognised headers, or else the first that is as wide as a table. */
 function findHeaderIndex(rows: string[][]): number {
   const counts = rows.slice(0, MAX_TITLE_ROW_COUNT).map(countRecognisedHeaders);
   const maxCount = Math.max(0, ...counts);
-  return maxCount > 1 ? counts.indexOf(maxCount) : rows.findIndex((cells) => cells.filter(Boolean).length >= MIN_HEADER_CELL_COUNT);
+  return maxCount > 1
+    ? counts.indexOf(maxCount)
+    : rows.findIndex((cells) => cells.filter(Boolean).length >= MIN_HEADER_CELL_COUNT);
 }
 
 /** Exports with one row per guardian repeat the child. */
@@ -109,7 +123,9 @@ function addChild(childrenByKey: Map<string, RosterChild>, child: RosterChild): 
       earlierChild.guardians.push(guardian);
     }
   }
-  return getNameKey(earlierChild.roomName) === getNameKey(child.roomName) ? undefined : `Row ${earlierChild.rowNumber} has the same child in another room.`;
+  return getNameKey(earlierChild.roomName) === getNameKey(child.roomName)
+    ? undefined
+    : `Row ${earlierChild.rowNumber} has the same child in another room.`;
 }
 
 /** `rawRows` has one item per spreadsheet row, empty ones included. `chosenFields` replaces the recognised columns. */
@@ -119,9 +135,15 @@ export function readRoster(rawRows: string[][], today: string, chosenFields?: Ro
   const headers = rows[headerIndex] ?? [];
   const columns = headers.map((header, index) => ({ header, field: chosenFields?.[index] ?? recogniseHeader(header) }));
   const fields = columns.map(({ field }) => field);
-  const columnErrors = headerIndex < 0 ? ['No table was found. The file needs a row of column names.'] : listColumnErrors(fields);
+  const columnErrors =
+    headerIndex < 0 ? ['No table was found. The file needs a row of column names.'] : listColumnErrors(fields);
   if (columnErrors.length > 0) {
-    return { columns, children: [], skippedRows: [], errors: columnErrors.map((message) => ({ rowNumber: null, message })) };
+    return {
+      columns,
+      children: [],
+      skippedRows: [],
+      errors: columnErrors.map((message) => ({ rowNumber: null, message })),
+    };
   }
 
   const childrenByKey = new Map<string, RosterChild>();

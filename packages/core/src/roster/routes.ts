@@ -11,7 +11,11 @@ const rosterInputSchema = object({
   /** One roster field per column, joined by commas. Without it the headers decide. */
   fields: string()
     .optional()
-    .test('fields', 'Choose what each column holds', (value) => value?.split(',').every((field) => ROSTER_FIELDS.some((known) => known === field)) ?? true),
+    .test(
+      'fields',
+      'Choose what each column holds',
+      (value) => value?.split(',').every((field) => ROSTER_FIELDS.some((known) => known === field)) ?? true,
+    ),
 });
 const rowMessagesSchema = listField(object({ rowNumber: countField().nullable(), message: stringField() }));
 
@@ -25,7 +29,14 @@ export const rosterRoutes = {
     input: rosterInputSchema,
     output: object({
       columns: listField(object({ header: stringField(), field: enumField(ROSTER_FIELDS) })),
-      newChildren: listField(object({ name: stringField(), birthDate: stringField(), roomName: stringField(), guardianEmails: listField(stringField()) })),
+      newChildren: listField(
+        object({
+          name: stringField(),
+          birthDate: stringField(),
+          roomName: stringField(),
+          guardianEmails: listField(stringField()),
+        }),
+      ),
       newRoomNames: listField(stringField()),
       skippedRows: rowMessagesSchema,
       errors: rowMessagesSchema,

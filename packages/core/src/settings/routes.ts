@@ -1,6 +1,15 @@
 import { object, string } from 'yup';
 import { newPasswordField } from '../accounts/session.ts';
-import { booleanField, cursorField, emptySchema, idField, listField, pageField, stringField, timestampField } from '../api/fields.ts';
+import {
+  booleanField,
+  cursorField,
+  emptySchema,
+  idField,
+  listField,
+  pageField,
+  stringField,
+  timestampField,
+} from '../api/fields.ts';
 import { ADMIN_ROLES, ROLES, type RouteTable } from '../api/route.ts';
 import { contactDetailsSchema } from '../people/person.ts';
 
@@ -34,7 +43,9 @@ export const settingsRoutes = {
     ignoresSubscription: true,
     input: emptySchema,
     output: object({
-      sessions: listField(object({ id: idField(), deviceName: stringField(), lastUsedAt: timestampField(), isCurrent: booleanField() })),
+      sessions: listField(
+        object({ id: idField(), deviceName: stringField(), lastUsedAt: timestampField(), isCurrent: booleanField() }),
+      ),
     }),
   },
   revokeSession: {

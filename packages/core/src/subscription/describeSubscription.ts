@@ -1,7 +1,10 @@
 import type { Profile } from '../accounts/profile.ts';
 import { formatTime } from '../dates/formatDate.ts';
 
-export function describeSubscription(organisation: Profile['organisation'], timeZone: string): { title: string; message: string } {
+export function describeSubscription(
+  organisation: Profile['organisation'],
+  timeZone: string,
+): { title: string; message: string } {
   const date = formatTime(organisation.subscriptionRenewsAt, timeZone, 'd MMMM yyyy');
   switch (organisation.subscriptionStatus) {
     case 'active':

@@ -19,7 +19,10 @@ export function DeleteChildButton({ child }: { child: Child }): ReactElement {
   const navigator = useNavigator();
   const [isConfirming, setIsConfirming] = useState(false);
   const retainUntil = useRouteQuery('getChildRetention', { childId: child.id }).data?.retainUntil;
-  const deleteChild = useRouteMutation('deleteChild', { invalidates: PEOPLE_ROUTE_NAMES, successMessage: 'Deletion has started' });
+  const deleteChild = useRouteMutation('deleteChild', {
+    invalidates: PEOPLE_ROUTE_NAMES,
+    successMessage: 'Deletion has started',
+  });
   const form = useSchemaForm<InferType<typeof childDeletionSchema>>({
     schema: childDeletionSchema,
     defaultValues: { confirmationName: '', reason: '' },
@@ -28,7 +31,11 @@ export function DeleteChildButton({ child }: { child: Child }): ReactElement {
 
   return (
     <>
-      <Button label={`Delete ${getShortName(child)}’s records`} variant="danger" onPress={() => setIsConfirming(true)} />
+      <Button
+        label={`Delete ${getShortName(child)}’s records`}
+        variant="danger"
+        onPress={() => setIsConfirming(true)}
+      />
       {isConfirming && (
         <ConfirmSheet
           title={`Delete ${getShortName(child)}’s records?`}
@@ -41,11 +48,25 @@ export function DeleteChildButton({ child }: { child: Child }): ReactElement {
         >
           {retainUntil && (
             <>
-              <Banner icon={TriangleAlert} tone="amber" message={`These records must be kept until ${formatDate(retainUntil)}, ${RETENTION_YEAR_COUNT} years after their last day.`} />
-              <FormTextField control={form.control} name="reason" label="Reason for deleting early" hint="Kept in the audit log, so leave out names" />
+              <Banner
+                icon={TriangleAlert}
+                tone="amber"
+                message={`These records must be kept until ${formatDate(retainUntil)}, ${RETENTION_YEAR_COUNT} years after their last day.`}
+              />
+              <FormTextField
+                control={form.control}
+                name="reason"
+                label="Reason for deleting early"
+                hint="Kept in the audit log, so leave out names"
+              />
             </>
           )}
-          <FormTextField control={form.control} name="confirmationName" label={`Type “${getFullName(child)}” to confirm`} autoCorrect={false} />
+          <FormTextField
+            control={form.control}
+            name="confirmationName"
+            label={`Type “${getFullName(child)}” to confirm`}
+            autoCorrect={false}
+          />
           <FieldError message={form.errorMessage} />
         </ConfirmSheet>
       )}

@@ -31,7 +31,12 @@ export function DeleteOrganisationButton(): ReactElement {
           onConfirm={form.submit}
           onClose={() => setIsConfirming(false)}
         >
-          <FormTextField control={form.control} name="confirmationName" label={`Type “${name}” to confirm`} autoCorrect={false} />
+          <FormTextField
+            control={form.control}
+            name="confirmationName"
+            label={`Type “${name}” to confirm`}
+            autoCorrect={false}
+          />
           <FieldError message={form.errorMessage} />
         </ConfirmSheet>
       )}

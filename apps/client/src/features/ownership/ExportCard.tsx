@@ -19,19 +19,28 @@ const POLL_INTERVAL_MS = 1000;
 function ExportProgress({ exportId }: { exportId: string }): ReactElement {
   const { data } = useQuery({
     ...getRouteQueryOptions(useUserScope(), 'getOrganisationExport', { exportId }),
-    refetchInterval: ({ state }) => (state.data?.status === 'done' || state.data?.status === 'interrupted' ? false : POLL_INTERVAL_MS),
+    refetchInterval: ({ state }) =>
+      state.data?.status === 'done' || state.data?.status === 'interrupted' ? false : POLL_INTERVAL_MS,
   });
   if (data?.status === 'done') {
     return <Banner icon={CircleCheck} tone="green" message="Done. The ZIP is in your downloads." />;
   }
   if (data?.status === 'interrupted') {
-    return <Banner icon={CircleAlert} tone="red" message="The download stopped early, so that file is incomplete. Export again." />;
+    return (
+      <Banner
+        icon={CircleAlert}
+        tone="red"
+        message="The download stopped early, so that file is incomplete. Export again."
+      />
+    );
   }
   return (
     <>
       <ProgressBar label="Export" fraction={data?.totalCount ? data.completedCount / data.totalCount : 0} />
       <Text variant="caption" color="textSecondary">
-        {data?.status === 'running' ? 'Downloading. Keep your browser open.' : 'Waiting for your browser to start the download…'}
+        {data?.status === 'running'
+          ? 'Downloading. Keep your browser open.'
+          : 'Waiting for your browser to start the download…'}
       </Text>
     </>
   );
@@ -52,10 +61,19 @@ export function ExportCard(): ReactElement {
       <Text variant="heading" role="heading">
         Your records are yours
       </Text>
-      <Text color="textSecondary">One ZIP with every record as JSON and CSV, including messages, and all photos, videos and files. It can be large, so a computer is best.</Text>
+      <Text color="textSecondary">
+        One ZIP with every record as JSON and CSV, including messages, and all photos, videos and files. It can be
+        large, so a computer is best.
+      </Text>
       {data && <ExportProgress exportId={data} />}
       <FieldError message={error ? getErrorMessage(error) : undefined} />
-      <Button label="Export everything" variant="secondary" icon={Download} isLoading={isPending} onPress={() => mutate()} />
+      <Button
+        label="Export everything"
+        variant="secondary"
+        icon={Download}
+        isLoading={isPending}
+        onPress={() => mutate()}
+      />
     </Card>
   );
 }

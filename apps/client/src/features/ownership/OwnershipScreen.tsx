@@ -13,7 +13,9 @@ export function OwnershipScreen(): ReactElement {
         <Text variant="heading" role="heading">
           Deleting
         </Text>
-        <Text color="textSecondary">To delete one child or one document, archive it first, then delete it from its own page.</Text>
+        <Text color="textSecondary">
+          To delete one child or one document, archive it first, then delete it from its own page.
+        </Text>
         <DeleteOrganisationButton />
       </Card>
     </Screen>

@@ -24,9 +24,16 @@ interface RosterRequest extends RouteInput<'previewRoster'> {
   file: PickedFile;
 }
 
-async function sendRoster<Name extends 'previewRoster' | 'importRoster'>({ api, device }: UserScope, routeName: Name, file: PickedFile, input: RouteInput<Name>): Promise<RouteOutput<Name>> {
+async function sendRoster<Name extends 'previewRoster' | 'importRoster'>(
+  { api, device }: UserScope,
+  routeName: Name,
+  file: PickedFile,
+  input: RouteInput<Name>,
+): Promise<RouteOutput<Name>> {
   const filePath = await device.files.importFile(file.uri);
-  return (await api.upload(routeName, input, filePath, () => {}).finally(() => device.files.remove(filePath))) as RouteOutput<Name>;
+  return (await api
+    .upload(routeName, input, filePath, () => {})
+    .finally(() => device.files.remove(filePath))) as RouteOutput<Name>;
 }
 
 export function RosterImportScreen(): ReactElement {
@@ -34,12 +41,18 @@ export function RosterImportScreen(): ReactElement {
   const { services } = useProfile();
   const navigator = useNavigator();
   const [sendsInvites, setSendsInvites] = useState(false);
-  const preview = useMutation({ mutationFn: ({ file, ...input }: RosterRequest) => sendRoster(scope, 'previewRoster', file, input) });
+  const preview = useMutation({
+    mutationFn: ({ file, ...input }: RosterRequest) => sendRoster(scope, 'previewRoster', file, input),
+  });
   const rosterImport = useMutation({
-    mutationFn: ({ file, ...input }: RosterRequest) => sendRoster(scope, 'importRoster', file, { ...input, sendsInvites }),
+    mutationFn: ({ file, ...input }: RosterRequest) =>
+      sendRoster(scope, 'importRoster', file, { ...input, sendsInvites }),
     async onSuccess({ childCount, inviteCount }) {
       await Promise.all([scope.refreshProfile(), scope.invalidateRoutes(PEOPLE_ROUTE_NAMES)]);
-      scope.device.feedback.showToast(`Added ${formatCount(childCount, 'child', 'children')}, sent ${formatCount(inviteCount, 'invite')}`, 'success');
+      scope.device.feedback.showToast(
+        `Added ${formatCount(childCount, 'child', 'children')}, sent ${formatCount(inviteCount, 'invite')}`,
+        'success',
+      );
       navigator.goBack();
     },
   });
@@ -69,7 +82,12 @@ export function RosterImportScreen(): ReactElement {
   const error = preview.error ?? rosterImport.error;
   const footer = preview.data?.errors.length === 0 && (
     <>
-      <Choice role="checkbox" label="E-mail the guardians their invites now" isChecked={sendsInvites} onPress={() => setSendsInvites(!sendsInvites)} />
+      <Choice
+        role="checkbox"
+        label="E-mail the guardians their invites now"
+        isChecked={sendsInvites}
+        onPress={() => setSendsInvites(!sendsInvites)}
+      />
       <Button
         label={childCount > 0 ? `Import ${formatCount(childCount, 'child', 'children')}` : 'Send invites'}
         disabled={childCount === 0 && !sendsInvites}
@@ -82,14 +100,28 @@ export function RosterImportScreen(): ReactElement {
   return (
     <Screen title="Import a roster" footer={footer}>
       <RowGroup>
-        <ListRow title={request.file.name || 'Your file'} icon={FileSpreadsheet} trailing={<Button label="Choose again" variant="text" isCompact onPress={() => void chooseFile()} />} />
+        <ListRow
+          title={request.file.name || 'Your file'}
+          icon={FileSpreadsheet}
+          trailing={<Button label="Choose again" variant="text" isCompact onPress={() => void chooseFile()} />}
+        />
       </RowGroup>
       {services.length > 1 && (
-        <SelectField label="Import into" options={services.map(({ id, name }) => ({ value: id, label: name }))} value={request.serviceId} onChange={(serviceId) => preview.mutate({ ...request, serviceId })} />
+        <SelectField
+          label="Import into"
+          options={services.map(({ id, name }) => ({ value: id, label: name }))}
+          value={request.serviceId}
+          onChange={(serviceId) => preview.mutate({ ...request, serviceId })}
+        />
       )}
       <FieldError message={error ? getErrorMessage(error) : undefined} />
       {preview.isPending && <RowsSkeleton />}
-      {preview.data && <RosterPreview preview={preview.data} onChangeFields={(fields) => preview.mutate({ ...request, fields: fields.join(',') })} />}
+      {preview.data && (
+        <RosterPreview
+          preview={preview.data}
+          onChangeFields={(fields) => preview.mutate({ ...request, fields: fields.join(',') })}
+        />
+      )}
     </Screen>
   );
 }

@@ -14,7 +14,12 @@ export function AccountSettings(): ReactElement {
     <Section title="Account">
       <RowGroup>
         <ListRow title="Password" icon={KeyRound} tone="amber" onPress={() => navigator.open('Password')} />
-        <ListRow title="Signed-in devices" icon={MonitorSmartphone} tone="blue" onPress={() => navigator.open('Sessions')} />
+        <ListRow
+          title="Signed-in devices"
+          icon={MonitorSmartphone}
+          tone="blue"
+          onPress={() => navigator.open('Sessions')}
+        />
         <ListRow title="Close account" icon={UserX} tone="neutral" onPress={() => navigator.open('CloseAccount')} />
         <SignOutRow />
       </RowGroup>

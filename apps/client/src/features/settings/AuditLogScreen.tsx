@@ -27,7 +27,13 @@ export function AuditLogScreen(): ReactElement {
         subject="the audit log"
         data={events}
         keyExtractor={(event) => event.id}
-        emptyState={<EmptyState icon={ScrollText} title="Nothing recorded yet" message="Exports, deletions and changes of access are listed here." />}
+        emptyState={
+          <EmptyState
+            icon={ScrollText}
+            title="Nothing recorded yet"
+            message="Exports, deletions and changes of access are listed here."
+          />
+        }
         renderItem={({ item: { action, targetName, actorName, createdAt }, index }) => (
           <GroupedRow isFirst={index === 0} isLast={index === events.length - 1}>
             <ListRow

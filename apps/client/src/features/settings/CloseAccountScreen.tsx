@@ -23,13 +23,39 @@ export function CloseAccountScreen(): ReactElement {
   });
 
   return (
-    <Screen title="Close account" footer={<Button label="Close my account for good" variant="danger" disabled={unsentCount > 0} isLoading={form.isSubmitting} onPress={form.submit} />}>
+    <Screen
+      title="Close account"
+      footer={
+        <Button
+          label="Close my account for good"
+          variant="danger"
+          disabled={unsentCount > 0}
+          isLoading={form.isSubmitting}
+          onPress={form.submit}
+        />
+      }
+    >
       <Text color="textSecondary">
-        This signs you out everywhere and erases your e-mail address, password and phone number, in every organisation that you belong to. It can’t be undone.
+        This signs you out everywhere and erases your e-mail address, password and phone number, in every organisation
+        that you belong to. It can’t be undone.
       </Text>
-      <Text color="textSecondary">What you wrote stays with your service under your name, because it is part of the children’s records.</Text>
-      {unsentCount > 0 && <Banner icon={TriangleAlert} tone="amber" message={`First send or discard the ${formatCount(unsentCount, 'change')} in Waiting to send.`} />}
-      <FormTextField control={form.control} name="currentPassword" label="Your password" isPassword autoComplete="current-password" />
+      <Text color="textSecondary">
+        What you wrote stays with your service under your name, because it is part of the children’s records.
+      </Text>
+      {unsentCount > 0 && (
+        <Banner
+          icon={TriangleAlert}
+          tone="amber"
+          message={`First send or discard the ${formatCount(unsentCount, 'change')} in Waiting to send.`}
+        />
+      )}
+      <FormTextField
+        control={form.control}
+        name="currentPassword"
+        label="Your password"
+        isPassword
+        autoComplete="current-password"
+      />
       <FieldError message={form.errorMessage} />
     </Screen>
   );

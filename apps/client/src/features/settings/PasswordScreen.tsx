@@ -11,7 +11,10 @@ import { NEW_PASSWORD_PROPS } from '../accounts/EmailCodeForm';
 
 export function PasswordScreen(): ReactElement {
   const navigator = useNavigator();
-  const changePassword = useRouteMutation('changePassword', { invalidates: ['listSessions'], successMessage: 'Password changed' });
+  const changePassword = useRouteMutation('changePassword', {
+    invalidates: ['listSessions'],
+    successMessage: 'Password changed',
+  });
   const form = useSchemaForm<RouteInput<'changePassword'>>({
     schema: passwordChangeSchema,
     defaultValues: { currentPassword: '', newPassword: '' },
@@ -20,8 +23,20 @@ export function PasswordScreen(): ReactElement {
   return (
     <FormScreen title="Password" submitLabel="Change password" form={form}>
       <Text color="textSecondary">Changing your password signs you out on your other devices.</Text>
-      <FormTextField control={form.control} name="currentPassword" label="Current password" isPassword autoComplete="current-password" />
-      <FormTextField control={form.control} name="newPassword" label="New password" onSubmitEditing={form.submit} {...NEW_PASSWORD_PROPS} />
+      <FormTextField
+        control={form.control}
+        name="currentPassword"
+        label="Current password"
+        isPassword
+        autoComplete="current-password"
+      />
+      <FormTextField
+        control={form.control}
+        name="newPassword"
+        label="New password"
+        onSubmitEditing={form.submit}
+        {...NEW_PASSWORD_PROPS}
+      />
     </FormScreen>
   );
 }

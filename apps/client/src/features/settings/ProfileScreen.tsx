@@ -11,7 +11,10 @@ import { Text } from '../../ui/Text';
 export function ProfileScreen(): ReactElement {
   const { name, phone, email } = useProfile();
   const navigator = useNavigator();
-  const updateProfile = useRouteMutation('updateProfile', { invalidates: ['getProfile'], successMessage: 'Profile saved' });
+  const updateProfile = useRouteMutation('updateProfile', {
+    invalidates: ['getProfile'],
+    successMessage: 'Profile saved',
+  });
   const form = useSchemaForm<{ name: string; phone: string }>({
     schema: contactDetailsSchema,
     defaultValues: { name, phone },
@@ -21,7 +24,14 @@ export function ProfileScreen(): ReactElement {
     <FormScreen title="Your profile" submitLabel="Save profile" form={form}>
       <Text color="textSecondary">You sign in as {email}.</Text>
       <FormTextField control={form.control} name="name" label="Name" autoCapitalize="words" autoComplete="name" />
-      <FormTextField control={form.control} name="phone" label="Phone" hint="Only your service’s staff see this" inputMode="tel" autoComplete="tel" />
+      <FormTextField
+        control={form.control}
+        name="phone"
+        label="Phone"
+        hint="Only your service’s staff see this"
+        inputMode="tel"
+        autoComplete="tel"
+      />
     </FormScreen>
   );
 }

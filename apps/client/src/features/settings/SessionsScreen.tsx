@@ -16,7 +16,10 @@ import { getTimeZone } from '../rooms/serviceDetails';
 export function SessionsScreen(): ReactElement {
   const timeZone = getTimeZone(useProfile());
   const query = useRouteQuery('listSessions', {});
-  const revokeSession = useRouteMutation('revokeSession', { invalidates: ['listSessions'], successMessage: 'Device signed out' });
+  const revokeSession = useRouteMutation('revokeSession', {
+    invalidates: ['listSessions'],
+    successMessage: 'Device signed out',
+  });
   const [selectedSessionId, setSelectedSessionId] = useState<string>();
   const selectedSession = query.data?.sessions.find(({ id }) => id === selectedSessionId);
 
@@ -32,7 +35,19 @@ export function SessionsScreen(): ReactElement {
                 subtitle={`Last used ${formatTime(lastUsedAt, timeZone, 'd MMMM, h:mm aaa')}`}
                 icon={MonitorSmartphone}
                 tone="blue"
-                trailing={isCurrent ? <Badge label="This device" tone="green" /> : <Button label="Sign out" aria-label={`Sign out ${deviceName}`} variant="danger" isCompact onPress={() => setSelectedSessionId(id)} />}
+                trailing={
+                  isCurrent ? (
+                    <Badge label="This device" tone="green" />
+                  ) : (
+                    <Button
+                      label="Sign out"
+                      aria-label={`Sign out ${deviceName}`}
+                      variant="danger"
+                      isCompact
+                      onPress={() => setSelectedSessionId(id)}
+                    />
+                  )
+                }
               />
             ))}
           </RowGroup>

@@ -19,15 +19,30 @@ export function BillingScreen(): ReactElement {
   return (
     <Screen title="Billing" onRefresh={refreshProfile} footer={<CheckoutButton />}>
       <Card>
-        <IconTile icon={CreditCard} tone={profile.organisation.subscriptionAccess === 'full' ? 'green' : 'rose'} size={52} />
+        <IconTile
+          icon={CreditCard}
+          tone={profile.organisation.subscriptionAccess === 'full' ? 'green' : 'rose'}
+          size={52}
+        />
         <Text variant="display" role="heading">
           {title}
         </Text>
         <Text color="textSecondary">{message}</Text>
       </Card>
       <RowGroup>
-        <ListRow title="If a subscription ends" subtitle="Everyone can still read for 7 days. Work saved on a device is sent after you renew." subtitleLineCount={0} icon={Eye} tone="blue" />
-        <ListRow title="Your records stay yours" subtitle="Nothing is deleted, whatever the state of your subscription." subtitleLineCount={0} icon={ShieldCheck} />
+        <ListRow
+          title="If a subscription ends"
+          subtitle="Everyone can still read for 7 days. Work saved on a device is sent after you renew."
+          subtitleLineCount={0}
+          icon={Eye}
+          tone="blue"
+        />
+        <ListRow
+          title="Your records stay yours"
+          subtitle="Nothing is deleted, whatever the state of your subscription."
+          subtitleLineCount={0}
+          icon={ShieldCheck}
+        />
       </RowGroup>
     </Screen>
   );

@@ -16,7 +16,12 @@ export function CheckoutButton(): ReactElement {
   });
   return (
     <>
-      <Button label={isActive ? 'Manage subscription' : 'Go to checkout'} icon={CreditCard} isLoading={isPending} onPress={() => mutate()} />
+      <Button
+        label={isActive ? 'Manage subscription' : 'Go to checkout'}
+        icon={CreditCard}
+        isLoading={isPending}
+        onPress={() => mutate()}
+      />
       <FieldError message={error ? getErrorMessage(error) : undefined} />
     </>
   );

@@ -32,7 +32,10 @@ export function SubscriptionBanner({ isTab }: { isTab: boolean }): ReactElement 
       </>
     );
   }
-  if (offersCheckout && isTrialEnding(organisation.subscriptionStatus, new Date(organisation.subscriptionRenewsAt), now)) {
+  if (
+    offersCheckout &&
+    isTrialEnding(organisation.subscriptionStatus, new Date(organisation.subscriptionRenewsAt), now)
+  ) {
     const { message } = describeSubscription(organisation, getTimeZone(profile));
     return <Banner icon={Hourglass} tone="amber" message={message} onPress={() => navigator.open('Billing')} />;
   }

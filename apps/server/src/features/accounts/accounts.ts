@@ -47,7 +47,12 @@ export async function checkPassword(passwordHash: string | null | undefined, pas
 }
 
 /** Also ends the account's sessions but `keptSessionId`, because the old password may be known to someone else. */
-export async function setPassword(context: Context, accountId: string, password: string, keptSessionId: string | null = null): Promise<void> {
+export async function setPassword(
+  context: Context,
+  accountId: string,
+  password: string,
+  keptSessionId: string | null = null,
+): Promise<void> {
   const { database } = context;
   const { email } = await database
     .updateTable('account')

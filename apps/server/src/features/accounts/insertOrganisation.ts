@@ -37,7 +37,12 @@ export async function insertOrganisation(
       .values({ id: randomUUID(), orgId, serviceId, name: 'Family day care', capacity: FAMILY_DAY_CARE_CAPACITY })
       .execute();
   }
-  await context.jobQueue.enqueue(database, warnOfTrialEndJob, { orgId }, addDays(now, TRIAL_DAY_COUNT - TRIAL_WARNING_DAY_COUNT));
+  await context.jobQueue.enqueue(
+    database,
+    warnOfTrialEndJob,
+    { orgId },
+    addDays(now, TRIAL_DAY_COUNT - TRIAL_WARNING_DAY_COUNT),
+  );
   await installBundledFrameworks(database, orgId);
   await installBuiltInTemplates(database, orgId);
 

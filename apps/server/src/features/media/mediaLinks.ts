@@ -21,7 +21,10 @@ export function createMediaLinks(context: ActorContext, media: { id: string; thu
   };
 }
 
-export function requireValidMediaLink(context: Context, link: LinkParameters & { mediaId: string; variant: MediaVariant }): void {
+export function requireValidMediaLink(
+  context: Context,
+  link: LinkParameters & { mediaId: string; variant: MediaVariant },
+): void {
   const result = checkLink(context, getFilePath(link.mediaId, link.variant), link);
   if (result === 'invalid') {
     throw new UnauthenticatedError('invalid_media_link', 'signature does not match the parameters of the link');

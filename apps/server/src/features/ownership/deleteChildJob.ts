@@ -19,7 +19,9 @@ async function deleteOwnRecords({ database }: Context, childId: string): Promise
   const deletedMedia = await database
     .deleteFrom('media')
     .where('id', 'in', database.selectFrom('mediaChild').select('mediaId').where('childId', '=', childId))
-    .where(sql<SqlBool>`(shows_children or not exists (select from media_child where media_id = media.id and child_id <> ${childId}))`)
+    .where(
+      sql<SqlBool>`(shows_children or not exists (select from media_child where media_id = media.id and child_id <> ${childId}))`,
+    )
     .returning('docId')
     .execute();
   return [...new Set([...deletedDocuments, ...deletedMedia].map(({ docId }) => docId))];
@@ -45,7 +47,12 @@ async function listMentioningDocIds({ database }: Context, childId: string, room
 
 async function deleteChild(context: Context, childId: string): Promise<void> {
   const { database, jobQueue } = context;
-  const child = await database.selectFrom('child').select(['orgId', 'roomId']).where((eb) => eb.and({ id: childId, archived: true })).forUpdate().executeTakeFirst();
+  const child = await database
+    .selectFrom('child')
+    .select(['orgId', 'roomId'])
+    .where((eb) => eb.and({ id: childId, archived: true }))
+    .forUpdate()
+    .executeTakeFirst();
   if (!child) {
     return;
   }
@@ -61,7 +68,11 @@ async function deleteChild(context: Context, childId: string): Promise<void> {
 
   await database.deleteFrom('childMention').where('childId', '=', childId).execute();
   await database.deleteFrom('child').where('id', '=', childId).execute();
-  const remainingDocuments = await database.selectFrom('document').select('id').where(isAnyOf('id', [...changedDocIds, ...docIdsWithRemovedFiles])).execute();
+  const remainingDocuments = await database
+    .selectFrom('document')
+    .select('id')
+    .where(isAnyOf('id', [...changedDocIds, ...docIdsWithRemovedFiles]))
+    .execute();
   for (const { id } of remainingDocuments) {
     await indexDocument(context, id);
   }
@@ -73,5 +84,6 @@ async function deleteChild(context: Context, childId: string): Promise<void> {
 /** A job, because years of group documents take longer than a request may. */
 export const deleteChildJob: Job<{ childId: string }> = {
   name: 'deleteChild',
-  run: (context, { childId }) => context.database.transaction().execute((database) => deleteChild({ ...context, database }, childId)),
+  run: (context, { childId }) =>
+    context.database.transaction().execute((database) => deleteChild({ ...context, database }, childId)),
 };

@@ -13,8 +13,15 @@ export const deleteOrganisationJob: Job<{ orgId: string }> = {
       await transaction.deleteFrom('organisation').where('id', '=', orgId).execute();
       await transaction
         .deleteFrom('account')
-        .where(isAnyOf('id', users.map(({ accountId }) => accountId)))
-        .where((eb) => eb.not(eb.exists(eb.selectFrom('appUser').select('id').whereRef('accountId', '=', 'account.id'))))
+        .where(
+          isAnyOf(
+            'id',
+            users.map(({ accountId }) => accountId),
+          ),
+        )
+        .where((eb) =>
+          eb.not(eb.exists(eb.selectFrom('appUser').select('id').whereRef('accountId', '=', 'account.id'))),
+        )
         .execute();
     });
     await mediaStorage.remove(`org/${orgId}`);

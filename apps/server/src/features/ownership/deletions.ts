@@ -12,7 +12,9 @@ import { deleteOrganisationJob } from './deleteOrganisationJob.ts';
 
 function requireConfirmation(confirmationName: string, name: string): void {
   if (!isSameName(confirmationName, name)) {
-    throw new InvalidInputError('invalid_input', 'confirmationName does not match', { confirmationName: 'That doesn’t match the name' });
+    throw new InvalidInputError('invalid_input', 'confirmationName does not match', {
+      confirmationName: 'That doesn’t match the name',
+    });
   }
 }
 
@@ -32,7 +34,11 @@ export const getChildRetention = (async (context, { childId }) => {
 
 export const deleteChild: Handler<'deleteChild'> = async (context, { childId, confirmationName, reason }) => {
   const { retainUntil } = await getChildRetention(context, { childId });
-  const child = await context.database.selectFrom('child').selectAll().where('id', '=', childId).executeTakeFirstOrThrow();
+  const child = await context.database
+    .selectFrom('child')
+    .selectAll()
+    .where('id', '=', childId)
+    .executeTakeFirstOrThrow();
   if (!child.archived) {
     throw new ConflictError('not_archived', `childId ${childId} is not archived`);
   }
@@ -60,11 +66,21 @@ export const deleteArchivedDocument: Handler<'deleteArchivedDocument'> = async (
   return {};
 };
 
-export const deleteOrganisation: Handler<'deleteOrganisation'> = async ({ database, jobQueue, actor: { orgId } }, { confirmationName }) => {
-  const organisation = await database.selectFrom('organisation').selectAll().where('id', '=', orgId).executeTakeFirstOrThrow();
+export const deleteOrganisation: Handler<'deleteOrganisation'> = async (
+  { database, jobQueue, actor: { orgId } },
+  { confirmationName },
+) => {
+  const organisation = await database
+    .selectFrom('organisation')
+    .selectAll()
+    .where('id', '=', orgId)
+    .executeTakeFirstOrThrow();
   requireConfirmation(confirmationName, organisation.name);
   if (organisation.billingReference !== null && organisation.subscriptionStatus !== 'canceled') {
-    throw new ConflictError('subscription_not_canceled', `subscriptionStatus ${organisation.subscriptionStatus} would still be billed`);
+    throw new ConflictError(
+      'subscription_not_canceled',
+      `subscriptionStatus ${organisation.subscriptionStatus} would still be billed`,
+    );
   }
   await database.updateTable('appUser').set({ archived: true }).where('orgId', '=', orgId).execute();
   await jobQueue.enqueue(database, deleteOrganisationJob, { orgId });

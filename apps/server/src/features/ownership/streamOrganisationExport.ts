@@ -23,7 +23,11 @@ interface ZipEntry {
   input: string | Uint8Array | AsyncIterable<Uint8Array>;
 }
 
-async function* generateEntries({ actor: { orgId }, mediaStorage }: ActorContext, transaction: Database, tableNames: string[]): AsyncGenerator<ZipEntry> {
+async function* generateEntries(
+  { actor: { orgId }, mediaStorage }: ActorContext,
+  transaction: Database,
+  tableNames: string[],
+): AsyncGenerator<ZipEntry> {
   yield { name: 'README.txt', input: README };
   for (const tableName of tableNames) {
     yield { name: `json/${tableName}.json`, input: generateJson(transaction, tableName, orgId) };
@@ -37,7 +41,10 @@ async function* generateEntries({ actor: { orgId }, mediaStorage }: ActorContext
 
   const missingNames: string[] = [];
   const mediaQuery = sql`select id, doc_id, storage_key, file_name from media where org_id = ${orgId} and storage_key is not null`;
-  for await (const rows of readBatches<{ id: string; docId: string; storageKey: string; fileName: string | null }>(transaction, mediaQuery)) {
+  for await (const rows of readBatches<{ id: string; docId: string; storageKey: string; fileName: string | null }>(
+    transaction,
+    mediaQuery,
+  )) {
     for (const { id, docId, storageKey, fileName } of rows) {
       const name = `media/${docId}/${id}${path.extname(fileName ?? storageKey).replace(/[^.\w]/g, '')}`;
       if (existsSync(mediaStorage.getPath(storageKey))) {
@@ -48,22 +55,37 @@ async function* generateEntries({ actor: { orgId }, mediaStorage }: ActorContext
     }
   }
   if (missingNames.length > 0) {
-    yield { name: 'MISSING.txt', input: `These files were deleted during the export, or are not on the server:\n${missingNames.join('\n')}\n` };
+    yield {
+      name: 'MISSING.txt',
+      input: `These files were deleted during the export, or are not on the server:\n${missingNames.join('\n')}\n`,
+    };
   }
 }
 
 /** Streams one snapshot of the organisation at the speed of the download, so memory stays bounded. Each export runs once. */
-export async function streamOrganisationExport(context: ActorContext, exportId: string, reply: FastifyReply): Promise<FastifyReply> {
+export async function streamOrganisationExport(
+  context: ActorContext,
+  exportId: string,
+  reply: FastifyReply,
+): Promise<FastifyReply> {
   const { database, actor } = context;
-  const updateExport = database.updateTable('organisationExport').where((eb) => eb.and({ id: exportId, orgId: actor.orgId }));
+  const updateExport = database
+    .updateTable('organisationExport')
+    .where((eb) => eb.and({ id: exportId, orgId: actor.orgId }));
   const tableNames = await listExportedTableNames(database);
   const mediaCount = sql<number>`(select count(*) from media where org_id = ${actor.orgId} and storage_key is not null)`;
   await updateExport
     .set({ status: 'running', totalCount: sql`${mediaCount} + ${2 * tableNames.length}` })
     .where('status', '=', 'waiting')
     .returning('id')
-    .executeTakeFirstOrThrow(() => new ConflictError('export_used', `exportId ${exportId} has already been downloaded`));
-  const { name } = await database.selectFrom('organisation').select('name').where('id', '=', actor.orgId).executeTakeFirstOrThrow();
+    .executeTakeFirstOrThrow(
+      () => new ConflictError('export_used', `exportId ${exportId} has already been downloaded`),
+    );
+  const { name } = await database
+    .selectFrom('organisation')
+    .select('name')
+    .where('id', '=', actor.orgId)
+    .executeTakeFirstOrThrow();
   const transaction = await database.startTransaction().setIsolationLevel('repeatable read').execute();
 
   async function* reportProgress(entries: AsyncIterable<ZipEntry>): AsyncGenerator<ZipEntry> {
@@ -83,7 +105,10 @@ export async function streamOrganisationExport(context: ActorContext, exportId: 
     await transaction.rollback().execute();
     await updateExport.set({ status: reply.raw.writableFinished ? 'done' : 'interrupted' }).execute();
   }
-  reply.raw.once('close', () => void finishExport().catch(() => reply.log.error('the export could not be marked as finished')));
+  reply.raw.once(
+    'close',
+    () => void finishExport().catch(() => reply.log.error('the export could not be marked as finished')),
+  );
 
   return reply
     .type('application/zip')

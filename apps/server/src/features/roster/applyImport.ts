@@ -17,9 +17,14 @@ async function insertInBatches<Row>(rows: Row[], insertBatch: (batch: Row[]) => 
 }
 
 /** Creates the accounts and parent users that do not exist yet, and returns every guardian's user id by address. */
-async function upsertParents({ database, actor: { orgId } }: ActorContext, guardians: RosterGuardian[]): Promise<Map<string, string>> {
+async function upsertParents(
+  { database, actor: { orgId } }: ActorContext,
+  guardians: RosterGuardian[],
+): Promise<Map<string, string>> {
   const records = sql`jsonb_to_recordset(${JSON.stringify(guardians)}) as guardian (name text, email text, phone text)`;
-  await sql`insert into account (id, email) select gen_random_uuid(), email from ${records} on conflict do nothing`.execute(database);
+  await sql`insert into account (id, email) select gen_random_uuid(), email from ${records} on conflict do nothing`.execute(
+    database,
+  );
   await sql`
     insert into app_user (id, org_id, account_id, role, name, phone)
     select gen_random_uuid(), ${orgId}, account.id, 'parent', name, phone from ${records} join account using (email)
@@ -30,29 +35,60 @@ async function upsertParents({ database, actor: { orgId } }: ActorContext, guard
   return new Map(rows.map(({ email, id }) => [email, id]));
 }
 
-export async function insertChildren(context: ActorContext, serviceId: string, { newChildren, newRoomNames, roomIdsByKey }: ImportPlan): Promise<void> {
+export async function insertChildren(
+  context: ActorContext,
+  serviceId: string,
+  { newChildren, newRoomNames, roomIdsByKey }: ImportPlan,
+): Promise<void> {
   const { database } = context;
   const { orgId } = context.actor;
   const childrenByRoomKey = Map.groupBy(newChildren, ({ roomName }) => getNameKey(roomName));
   const rooms = newRoomNames.map((name) => {
     const childCount = childrenByRoomKey.get(getNameKey(name))?.length ?? 0;
-    return { id: randomUUID(), orgId, serviceId, name, capacity: Math.min(Math.max(childCount, MIN_NEW_ROOM_CAPACITY), MAX_ROOM_CAPACITY) };
+    return {
+      id: randomUUID(),
+      orgId,
+      serviceId,
+      name,
+      capacity: Math.min(Math.max(childCount, MIN_NEW_ROOM_CAPACITY), MAX_ROOM_CAPACITY),
+    };
   });
   const allRoomIds = new Map([...roomIdsByKey, ...rooms.map(({ id, name }) => [getNameKey(name), id] as const)]);
-  const parentIds = await upsertParents(context, newChildren.flatMap((child) => child.guardians));
+  const parentIds = await upsertParents(
+    context,
+    newChildren.flatMap((child) => child.guardians),
+  );
   const children = newChildren.map(({ firstName, lastName, preferredName, birthDate, roomName, guardians }) => ({
-    row: { id: randomUUID(), orgId, roomId: allRoomIds.get(getNameKey(roomName)) ?? '', firstName, lastName, preferredName, birthDate },
+    row: {
+      id: randomUUID(),
+      orgId,
+      roomId: allRoomIds.get(getNameKey(roomName)) ?? '',
+      firstName,
+      lastName,
+      preferredName,
+      birthDate,
+    },
     guardians,
   }));
-  const guardianships = children.flatMap(({ row, guardians }) => guardians.map(({ email }) => ({ orgId, childId: row.id, parentId: parentIds.get(email) ?? '' })));
+  const guardianships = children.flatMap(({ row, guardians }) =>
+    guardians.map(({ email }) => ({ orgId, childId: row.id, parentId: parentIds.get(email) ?? '' })),
+  );
 
   await insertInBatches(rooms, (batch) => database.insertInto('room').values(batch).execute());
-  await insertInBatches(children, (batch) => database.insertInto('child').values(batch.map(({ row }) => row)).execute());
+  await insertInBatches(children, (batch) =>
+    database
+      .insertInto('child')
+      .values(batch.map(({ row }) => row))
+      .execute(),
+  );
   await insertInBatches(guardianships, (batch) => database.insertInto('guardianship').values(batch).execute());
 }
 
 /** Invites the roster's guardians who have a child here and have neither joined nor been invited. Returns their count. */
-export async function inviteGuardians({ database, jobQueue, actor: { orgId } }: ActorContext, { children }: ImportPlan): Promise<number> {
+export async function inviteGuardians(
+  { database, jobQueue, actor: { orgId } }: ActorContext,
+  { children }: ImportPlan,
+): Promise<number> {
   const emails = children.flatMap((child) => child.guardians.map(({ email }) => email));
   const { rows } = await sql<{ userId: string }>`
     select app_user.id as user_id from app_user join account on account.id = account_id

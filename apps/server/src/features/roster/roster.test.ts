@@ -7,7 +7,12 @@ const server = setUpTestServer();
 const HEADER = 'First name,Last name,Birthday,Room,Parent 1 name,Parent 1 email';
 const ROW = 'Renée,D’Arcy,03/04/2023,Possums,Kim D’Arcy,kim@example.com';
 const ROSTER = `${HEADER}\n${ROW}\n`;
-const EXPECTED_CHILD = { name: 'Renée D’Arcy', birthDate: '2023-04-03', roomName: 'Possums', guardianEmails: ['kim@example.com'] };
+const EXPECTED_CHILD = {
+  name: 'Renée D’Arcy',
+  birthDate: '2023-04-03',
+  roomName: 'Possums',
+  guardianEmails: ['kim@example.com'],
+};
 
 async function createImporter() {
   const { admin, service } = await createOrganisation(server);
@@ -27,15 +32,30 @@ test.each([
   ['semicolons, a byte order mark and CRLF', `\uFEFF${ROSTER.replaceAll(',', ';').replaceAll('\n', '\r\n')}`],
   ['tabs and CR', ROSTER.replaceAll(',', '\t').replaceAll('\n', '\r')],
   ['title rows and empty rows', `Enrolments, printed today\n\n${HEADER}\n,,,,,\n${ROW}\n\n`],
-  ['upper-case headers and padded cells', `${HEADER.toUpperCase()}\n${ROW.replaceAll(',', ' , ').replace('kim@', 'KIM@')}`],
+  [
+    'upper-case headers and padded cells',
+    `${HEADER.toUpperCase()}\n${ROW.replaceAll(',', ' , ').replace('kim@', 'KIM@')}`,
+  ],
   ['decomposed accents', ROSTER.normalize('NFD')],
-  ['a full name as Last, First', 'Child name,DOB,Room,Guardian,Email\n"D’Arcy, Renée",3/4/23,Possums,Kim D’Arcy,kim@example.com'],
+  [
+    'a full name as Last, First',
+    'Child name,DOB,Room,Guardian,Email\n"D’Arcy, Renée",3/4/23,Possums,Kim D’Arcy,kim@example.com',
+  ],
   ['a repeated row', `${ROSTER}${ROW}`],
 ])('reads a roster with %s', async (_description, body) => {
   expect(await preview(body)).toMatchObject({ newChildren: [EXPECTED_CHILD], errors: [] });
 });
 
-test.each(['3/4/23', '3.4.2023', '2023-04-03', '03-Apr-2023', '3rd April 2023', 'April 3 2023', '03/04/2023 0:00', '2023-04-03T00:00:00'])('reads the date %s as 3 April', async (date) => {
+test.each([
+  '3/4/23',
+  '3.4.2023',
+  '2023-04-03',
+  '03-Apr-2023',
+  '3rd April 2023',
+  'April 3 2023',
+  '03/04/2023 0:00',
+  '2023-04-03T00:00:00',
+])('reads the date %s as 3 April', async (date) => {
   expect((await preview(ROSTER.replace('03/04/2023', date))).newChildren).toEqual([EXPECTED_CHILD]);
 });
 
@@ -54,7 +74,9 @@ test.each([
   ['kim@', 'kim.', 'Check the e-mail address: “kim.example.com”.'],
   ['Possums', '', 'Enter the room’s name.'],
 ])('names the row when %s becomes "%s"', async (cell, badCell, message) => {
-  expect((await preview(`Title\n\n${HEADER}\n${ROW.replace(cell, badCell)}`)).errors).toEqual([{ rowNumber: 4, message }]);
+  expect((await preview(`Title\n\n${HEADER}\n${ROW.replace(cell, badCell)}`)).errors).toEqual([
+    { rowNumber: 4, message },
+  ]);
 });
 
 test('joins the guardians of a child who has one row each', async () => {
@@ -64,11 +86,16 @@ test('joins the guardians of a child who has one row each', async () => {
 });
 
 test('lists an inactive child as skipped', async () => {
-  expect(await preview(`${HEADER},Status\n${ROW},Inactive`)).toMatchObject({ newChildren: [], skippedRows: [{ rowNumber: 2 }] });
+  expect(await preview(`${HEADER},Status\n${ROW},Inactive`)).toMatchObject({
+    newChildren: [],
+    skippedRows: [{ rowNumber: 2 }],
+  });
 });
 
 test('asks for a column that it does not recognise', async () => {
-  expect((await preview(ROSTER.replace('Birthday', 'Born'))).errors).toEqual([{ rowNumber: null, message: 'Choose the column for “Date of birth”.' }]);
+  expect((await preview(ROSTER.replace('Birthday', 'Born'))).errors).toEqual([
+    { rowNumber: null, message: 'Choose the column for “Date of birth”.' },
+  ]);
 });
 
 test('uses the columns that the admin chose', async () => {
@@ -99,7 +126,9 @@ test('puts a child in the existing room whatever its letter case', async () => {
 test('imports nothing when one row has an error', async () => {
   const { importFile, api } = await createImporter();
 
-  await expect(importFile(`${ROSTER}Ava,Lee,30/02/2023,Possums,,`)).rejects.toMatchObject({ code: 'roster_has_errors' });
+  await expect(importFile(`${ROSTER}Ava,Lee,30/02/2023,Possums,,`)).rejects.toMatchObject({
+    code: 'roster_has_errors',
+  });
 
   expect((await api.listChildren({})).items).toEqual([]);
 });

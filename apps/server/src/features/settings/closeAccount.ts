@@ -7,7 +7,11 @@ import { requireAnotherAdmin } from '../people/writePeople.ts';
 export async function closeAccount(context: ActorContext): Promise<void> {
   const { database } = context;
   const { accountId } = context.actor;
-  const users = await database.selectFrom('appUser').select(['id as userId', 'orgId']).where('accountId', '=', accountId).execute();
+  const users = await database
+    .selectFrom('appUser')
+    .select(['id as userId', 'orgId'])
+    .where('accountId', '=', accountId)
+    .execute();
   for (const user of users) {
     await requireAnotherAdmin(database, user);
     await recordAuditEvent({ ...context, actor: user }, 'account.closed', user.userId);
@@ -18,5 +22,9 @@ export async function closeAccount(context: ActorContext): Promise<void> {
   await database.deleteFrom('profilePhoto').where(isAnyOf('userId', userIds)).execute();
   await database.deleteFrom('invite').where(isAnyOf('userId', userIds)).execute();
   await database.updateTable('appUser').set({ archived: true, phone: '' }).where('accountId', '=', accountId).execute();
-  await database.updateTable('account').set({ email: `${accountId}@closed.invalid`, passwordHash: null }).where('id', '=', accountId).execute();
+  await database
+    .updateTable('account')
+    .set({ email: `${accountId}@closed.invalid`, passwordHash: null })
+    .where('id', '=', accountId)
+    .execute();
 }

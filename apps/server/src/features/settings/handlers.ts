@@ -17,7 +17,9 @@ export const settingsHandlers: Handlers<typeof settingsRoutes> = {
   },
 
   changePassword: (outerContext, { currentPassword, newPassword }) =>
-    runWithCurrentPassword(outerContext, currentPassword, (context) => setPassword(context, context.actor.accountId, newPassword, context.actor.sessionId)),
+    runWithCurrentPassword(outerContext, currentPassword, (context) =>
+      setPassword(context, context.actor.accountId, newPassword, context.actor.sessionId),
+    ),
 
   async listSessions({ database, actor }) {
     const sessions = await database
@@ -28,7 +30,12 @@ export const settingsHandlers: Handlers<typeof settingsRoutes> = {
       .orderBy('refreshedAt', 'desc')
       .execute();
     return {
-      sessions: sessions.map(({ id, deviceName, refreshedAt }) => ({ id, deviceName, lastUsedAt: refreshedAt.toISOString(), isCurrent: id === actor.sessionId })),
+      sessions: sessions.map(({ id, deviceName, refreshedAt }) => ({
+        id,
+        deviceName,
+        lastUsedAt: refreshedAt.toISOString(),
+        isCurrent: id === actor.sessionId,
+      })),
     };
   },
 
@@ -40,7 +47,9 @@ export const settingsHandlers: Handlers<typeof settingsRoutes> = {
       .where('session.id', '=', sessionId)
       .executeTakeFirst();
     if (session?.accountId !== actor.accountId) {
-      throw session?.orgId === actor.orgId ? new ForbiddenError(`sessionId ${sessionId} belongs to another account`) : new NotFoundError('sessionId', sessionId);
+      throw session?.orgId === actor.orgId
+        ? new ForbiddenError(`sessionId ${sessionId} belongs to another account`)
+        : new NotFoundError('sessionId', sessionId);
     }
     await database.deleteFrom('session').where('id', '=', sessionId).execute();
     return {};

@@ -18,7 +18,8 @@ test('keeps only the current device signed in after a password change', async ()
 
 test('limits guesses of the current password', async () => {
   const { parent } = await createTwoFamilies(server);
-  const changePassword = (currentPassword) => server.createApiClient(parent).changePassword({ currentPassword, newPassword: NEW_PASSWORD });
+  const changePassword = (currentPassword) =>
+    server.createApiClient(parent).changePassword({ currentPassword, newPassword: NEW_PASSWORD });
   await Promise.allSettled(Array.from({ length: 10 }, () => changePassword('wrong')));
 
   await expect(changePassword(TEST_PASSWORD)).rejects.toMatchObject({ status: 429 });
@@ -29,9 +30,13 @@ test('ends a revoked device’s session', async () => {
   const api = server.createApiClient(parent);
   const { refreshToken } = await signIn(parent);
 
-  await api.revokeSession({ sessionId: (await api.listSessions({})).sessions.find((session) => !session.isCurrent).id });
+  await api.revokeSession({
+    sessionId: (await api.listSessions({})).sessions.find((session) => !session.isCurrent).id,
+  });
 
-  await expect(server.createApiClient().refreshSession({ userId: parent.id, refreshToken })).rejects.toMatchObject({ status: 401 });
+  await expect(server.createApiClient().refreshSession({ userId: parent.id, refreshToken })).rejects.toMatchObject({
+    status: 401,
+  });
 });
 
 test('erases the address of a closed account', async () => {
@@ -39,13 +44,18 @@ test('erases the address of a closed account', async () => {
 
   await server.createApiClient(parent).closeAccount({ currentPassword: TEST_PASSWORD });
 
-  expect(await server.createApiClient(admin).getPerson({ userId: parent.id })).toMatchObject({ archived: true, email: expect.stringMatching(/@closed.invalid$/) });
+  expect(await server.createApiClient(admin).getPerson({ userId: parent.id })).toMatchObject({
+    archived: true,
+    email: expect.stringMatching(/@closed.invalid$/),
+  });
 });
 
 test('refuses to close the last admin’s account', async () => {
   const { admin } = await createTwoFamilies(server);
 
-  await expect(server.createApiClient(admin).closeAccount({ currentPassword: TEST_PASSWORD })).rejects.toMatchObject({ code: 'last_admin' });
+  await expect(server.createApiClient(admin).closeAccount({ currentPassword: TEST_PASSWORD })).rejects.toMatchObject({
+    code: 'last_admin',
+  });
 });
 
 test('lists an access change in the audit log with who made it', async () => {
@@ -54,5 +64,7 @@ test('lists an access change in the audit log with who made it', async () => {
 
   await api.removeGuardian({ childId: ownChild.id, userId: parent.id });
 
-  expect((await api.listAuditEvents({})).items).toMatchObject([{ action: 'guardian.unlinked', actorName: 'Helen Park', targetName: 'Sam Walker' }]);
+  expect((await api.listAuditEvents({})).items).toMatchObject([
+    { action: 'guardian.unlinked', actorName: 'Helen Park', targetName: 'Sam Walker' },
+  ]);
 });

@@ -11,7 +11,10 @@ import { renderCheckoutPage } from './renderCheckoutPage.ts';
 
 const CHECKOUT_PATH = '/billing/checkout';
 const MAX_EVENT_BYTES = 1024 * 1024;
-const EXPIRED_PAGE = renderCheckoutPage('This link has expired', { paragraphs: ['Go back to the app and open the checkout again.'], actions: [] });
+const EXPIRED_PAGE = renderCheckoutPage('This link has expired', {
+  paragraphs: ['Go back to the app and open the checkout again.'],
+  actions: [],
+});
 
 export const subscriptionHandlers: Handlers<typeof subscriptionRoutes> = {
   getCheckoutLink: async (context) => ({ link: signLink(context, CHECKOUT_PATH) }),
@@ -25,11 +28,17 @@ export const subscriptionHandlers: Handlers<typeof subscriptionRoutes> = {
       throw new ForbiddenError(`role ${actor.role} may not open the checkout`);
     }
     const { organisation, services } = await getProfile({ ...context, actor });
-    const { billingReference } = await context.database.selectFrom('organisation').select('billingReference').where('id', '=', actor.orgId).executeTakeFirstOrThrow();
+    const { billingReference } = await context.database
+      .selectFrom('organisation')
+      .select('billingReference')
+      .where('id', '=', actor.orgId)
+      .executeTakeFirstOrThrow();
     const currentReference = organisation.subscriptionStatus === 'canceled' ? null : billingReference;
     const { paragraphs, actions } = await context.billingProvider.createCheckout(actor.orgId, currentReference);
     const { message } = describeSubscription(organisation, services[0]?.timeZone ?? 'UTC');
-    return reply.type('text/html').send(renderCheckoutPage(organisation.name, { paragraphs: [message, ...paragraphs], actions }));
+    return reply
+      .type('text/html')
+      .send(renderCheckoutPage(organisation.name, { paragraphs: [message, ...paragraphs], actions }));
   },
 
   async receiveBillingEvent({ billingProvider, database }, _input, { request }) {

@@ -11,7 +11,8 @@ const DAY_MS = 86_400_000;
 const server = setUpTestServer();
 const getDaysAgo = (dayCount) => new Date(server.clock.now() - dayCount * DAY_MS);
 const getSubscription = async ({ admin }) => (await server.createApiClient(admin).getProfile({})).organisation;
-const emitEvent = ({ organisation }, status, occurredAt?) => server.billingProvider.emitEvent(organisation.id, status, occurredAt);
+const emitEvent = ({ organisation }, status, occurredAt?) =>
+  server.billingProvider.emitEvent(organisation.id, status, occurredAt);
 
 async function openCheckout({ admin }, changeLink = (link) => link) {
   const { link } = await server.createApiClient(admin).getCheckoutLink({});
@@ -19,7 +20,10 @@ async function openCheckout({ admin }, changeLink = (link) => link) {
 }
 
 function runBillingCommand(...args) {
-  return spawnSync(process.execPath, ['apps/server/src/billingCommand.ts', ...args], { env: { DATABASE_URL: server.databaseUrl }, encoding: 'utf8' });
+  return spawnSync(process.execPath, ['apps/server/src/billingCommand.ts', ...args], {
+    env: { DATABASE_URL: server.databaseUrl },
+    encoding: 'utf8',
+  });
 }
 
 test('stays active when an older past_due arrives twice after active', async () => {
@@ -57,7 +61,10 @@ test.each([
   [1, 'read_only'],
   [8, 'blocked'],
 ])('gives a trial that ended %d days ago the access %s', async (dayCount, expectedAccess) => {
-  const fixture = await createTwoFamilies(server, { subscriptionStatus: 'trialing', subscriptionRenewsAt: getDaysAgo(dayCount) });
+  const fixture = await createTwoFamilies(server, {
+    subscriptionStatus: 'trialing',
+    subscriptionRenewsAt: getDaysAgo(dayCount),
+  });
 
   expect((await getSubscription(fixture)).subscriptionAccess).toBe(expectedAccess);
 });
@@ -68,12 +75,20 @@ test('accepts writes again after a renewal', async () => {
 
   await emitEvent(fixture, 'active');
 
-  await expect(server.createApiClient(fixture.admin).saveChild(buildChildInput({ room: fixture.room }))).resolves.toEqual({});
+  await expect(
+    server.createApiClient(fixture.admin).saveChild(buildChildInput({ room: fixture.room })),
+  ).resolves.toEqual({});
 });
 
 test('warns the admin by e-mail a week before the trial ends', async () => {
   const email = `${randomUUID()}@example.com`;
-  const details = { name: 'Helen', password: 'a long password', organisationName: 'Wattle', serviceType: 'centre', timeZone: 'Australia/Perth' };
+  const details = {
+    name: 'Helen',
+    password: 'a long password',
+    organisationName: 'Wattle',
+    serviceType: 'centre',
+    timeZone: 'Australia/Perth',
+  };
   await insertOrganisation(createContext(server.dependencies), { ...details, email });
   const listSubjectsAfter = async (dayCount) => {
     await server.advanceClock(dayCount * DAY_MS);
@@ -98,14 +113,26 @@ test.each([
 });
 
 test('records an invoice payment by the reference that the checkout shows', async () => {
-  const fixture = await createTwoFamilies(server, { subscriptionStatus: 'canceled', subscriptionLapsedAt: getDaysAgo(30) });
-  const { paragraphs } = await createInvoiceBillingProvider('BSB 000-000').createCheckout(fixture.organisation.id, null);
+  const fixture = await createTwoFamilies(server, {
+    subscriptionStatus: 'canceled',
+    subscriptionLapsedAt: getDaysAgo(30),
+  });
+  const { paragraphs } = await createInvoiceBillingProvider('BSB 000-000').createCheckout(
+    fixture.organisation.id,
+    null,
+  );
 
   runBillingCommand('paid', paragraphs[1].replace('Payment reference: ', ''), '2098-06-30');
 
-  expect(await getSubscription(fixture)).toMatchObject({ subscriptionAccess: 'full', subscriptionRenewsAt: '2098-06-30T16:00:00.000Z' });
+  expect(await getSubscription(fixture)).toMatchObject({
+    subscriptionAccess: 'full',
+    subscriptionRenewsAt: '2098-06-30T16:00:00.000Z',
+  });
 });
 
 test('names an unknown payment reference', () => {
-  expect(runBillingCommand('overdue', 'ABC')).toMatchObject({ status: 1, stderr: 'REFERENCE ABC matches no organisation\n' });
+  expect(runBillingCommand('overdue', 'ABC')).toMatchObject({
+    status: 1,
+    stderr: 'REFERENCE ABC matches no organisation\n',
+  });
 });
