@@ -4,6 +4,7 @@ import { seedAttendance } from './seedAttendance.ts';
 import { seedDocuments } from './seedDocuments.ts';
 import { seedEngagement } from './seedEngagement.ts';
 import { seedForms } from './seedForms.ts';
+import { seedHomePosts } from './seedHomePosts.ts';
 import { seedMessages } from './seedMessages.ts';
 import { seedNotices } from './seedNotices.ts';
 import { seedPeople } from './seedPeople.ts';
@@ -19,6 +20,7 @@ export async function seedDemo(options: ServerOptions): Promise<void> {
     await seedDocuments(demo);
     await seedEngagement(demo);
     await seedForms(demo);
+    await seedHomePosts(demo);
     await seedNotices(demo);
     await seedMessages(demo);
   } finally {

@@ -25,7 +25,11 @@ test('sends a post written offline, with its photo, once the phone is online', a
 
   phone.network.setAirplaneMode(false);
 
-  await waitFor(async () => expect((await server.createApiClient(parent).listTimeline({})).items).toMatchObject([{ excerpt: 'We grew beans.', mediaCount: 1 }]));
+  await waitFor(async () =>
+    expect((await server.createApiClient(parent).listTimeline({})).items).toMatchObject([
+      { excerpt: 'We grew beans.', mediaCount: 1 },
+    ]),
+  );
 });
 
 test('keeps a half-written post across a restart', async () => {
@@ -49,7 +53,9 @@ test('asks for a few words', async () => {
 test('lets the author delete their post', async () => {
   const { parent, ownChild } = await createTwoFamilies(server);
   const docId = randomUUID();
-  await server.createApiClient(parent).createHomePost({ docId, childId: ownChild.id, text: 'We grew beans.', mediaIds: [] });
+  await server
+    .createApiClient(parent)
+    .createHomePost({ docId, childId: ownChild.id, text: 'We grew beans.', mediaIds: [] });
   await launchApp({ user: parent, path: `documents/${docId}` });
 
   await press('Delete post');

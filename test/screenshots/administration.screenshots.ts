@@ -1,4 +1,5 @@
 import { defineScreenshots } from '@childcare/test-support/browser/defineScreenshots.ts';
+import { createTwoFamilies } from '@childcare/test-support/factories/people.ts';
 import { openAsDemoUser } from '@childcare/test-support/browser/scenarios.ts';
 
 const HEADER = 'First name,Surname,DOB,Room,Parent name,Email,Status\n';
@@ -26,5 +27,11 @@ defineScreenshots({
   'roster-errors': previewRoster('Ava,Lee,12/25/2023,Koalas,Kim Lee,kim.example.com,Active', 'to fix first'),
   'move-children': openAsDemoUser('admin', 'move-children', 'Archie Bell'),
   'service-devices': openAsDemoUser('admin', 'settings/service-devices', 'Excursion phone'),
+  async 'home-post'({ page, server, signIn }) {
+    const { parent, ownChild } = await createTwoFamilies(server);
+    await signIn(parent);
+    await page.goto(`children/${ownChild.id}/share`);
+    await page.getByText('What has Mia been up to?').waitFor();
+  },
   ownership: openAsDemoUser('admin', 'settings/export', 'Export everything'),
 });

@@ -1,6 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-const createInput = ({ ownChild }) => ({ docId: randomUUID(), childId: ownChild.id, text: 'We grew beans.', mediaIds: [] });
+const createInput = ({ ownChild }) => ({
+  docId: randomUUID(),
+  childId: ownChild.id,
+  text: 'We grew beans.',
+  mediaIds: [],
+});
 
 export default {
   createHomePost: { caller: 'parent', createInput, newIdPaths: ['docId'] },

@@ -9,6 +9,7 @@ export { expect };
 /** Playwright's `test`, with the real server serving the production web build. An uncaught page error fails the test. */
 export const test = baseTest.extend({
   server: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
     async ({}, provide) => {
       const clock = createRunningClock();
       const server = await startTestServer({ clock, webAppDirectory: WEB_APP_DIRECTORY });

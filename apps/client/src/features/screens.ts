@@ -8,6 +8,7 @@ import { messageScreens } from './messages/screens';
 import { noticeScreens } from './notices/screens';
 import { notificationScreens } from './notifications/screens';
 import { organisationScreens } from './organisation/screens';
+import { parentInputScreens } from './parentInput/screens';
 import { peopleScreens } from './people/screens';
 import { readingScreens } from './reading/screens';
 import { settingsScreens } from './settings/screens';
@@ -23,9 +24,10 @@ export const screens = {
   ...formScreens,
   ...homeScreens,
   ...messageScreens,
-  ...notificationScreens,
   ...noticeScreens,
+  ...notificationScreens,
   ...organisationScreens,
+  ...parentInputScreens,
   ...peopleScreens,
   ...readingScreens,
   ...settingsScreens,

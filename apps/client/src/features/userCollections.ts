@@ -6,6 +6,7 @@ import { commentDraftCollection } from './engagement/commentDraftCollection';
 import { answerDraftCollection, formDraftCollection } from './forms/formStorage';
 import { localFileCollection } from './media/localFiles';
 import { messageDraftCollection } from './messages/messageDraftCollection';
+import { homePostDraftCollection } from './parentInput/homePostWrite';
 import { roomSelectionCollection } from './rooms/roomSelectionCollection';
 
 /** Every per-user collection. They are loaded before the user's first screen. */
@@ -16,6 +17,7 @@ export const userCollections: UserCollectionDefinition<unknown>[] = [
   commentDraftCollection,
   answerDraftCollection,
   formDraftCollection,
+  homePostDraftCollection,
   localFileCollection,
   messageDraftCollection,
   roomSelectionCollection,

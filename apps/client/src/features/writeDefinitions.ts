@@ -5,12 +5,14 @@ import { engagementWrites } from './engagement/engagementWrites';
 import { submitAnswersWrite } from './forms/formStorage';
 import { uploadWrites } from './media/mediaUploads';
 import { sendMessageWrite } from './messages/sendMessageWrite';
+import { homePostWrite } from './parentInput/homePostWrite';
 
 /** Every write that can be queued. The outbox finds a stored entry's definition here by its route. */
 export const writeDefinitions: WriteDefinition[] = [
   attendanceWrite,
   ...documentWrites,
   ...engagementWrites,
+  homePostWrite,
   submitAnswersWrite,
   sendMessageWrite,
   ...uploadWrites,

@@ -10,6 +10,7 @@ export interface VisibleDocument {
   authorId: string;
   status: DocumentStatus;
   version: number;
+  isHomePost: boolean;
 }
 
 function isTaggedWith(childPredicate: Predicate): Predicate {
@@ -42,7 +43,8 @@ export function isDocumentVisible(viewer: Viewer): Predicate {
       )`;
     case 'parent':
       return sql<SqlBool>`(
-        document.status = 'published' and not document.staff_only
+        document.status = 'published'
+        and (not document.staff_only or (document.is_home_post and document.author_id = ${viewer.userId}))
         and ${isTaggedWith(isAnyOf('child.id', viewer.childIds))}
       )`;
   }
@@ -74,7 +76,7 @@ export const isAboutArchivedChildrenOnly: Predicate = sql<SqlBool>`(
 export async function requireDocument({ database, actor }: ActorContext, docId: string): Promise<VisibleDocument> {
   const document = await database
     .selectFrom('document')
-    .select(['id', 'roomId', 'authorId', 'status', 'version'])
+    .select(['id', 'roomId', 'authorId', 'status', 'version', 'isHomePost'])
     .select((eb) => eb.parens(isDocumentVisible(actor)).as('isVisible'))
     .where('id', '=', docId)
     .where('orgId', '=', actor.orgId)

@@ -12,6 +12,7 @@ import { noticeHandlers } from './notices/handlers.ts';
 import { notificationHandlers } from './notifications/handlers.ts';
 import { organisationHandlers } from './organisation/handlers.ts';
 import { ownershipHandlers } from './ownership/handlers.ts';
+import { parentInputHandlers } from './parentInput/handlers.ts';
 import { pdfHandlers } from './pdf/handlers.ts';
 import { peopleHandlers } from './people/handlers.ts';
 import { privacyHandlers } from './privacy/handlers.ts';
@@ -35,6 +36,7 @@ export const handlers: Handlers<Routes> = {
   ...notificationHandlers,
   ...organisationHandlers,
   ...ownershipHandlers,
+  ...parentInputHandlers,
   ...pdfHandlers,
   ...peopleHandlers,
   ...privacyHandlers,

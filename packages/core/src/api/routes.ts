@@ -11,6 +11,7 @@ import { noticeRoutes } from '../notices/routes.ts';
 import { notificationRoutes } from '../notifications/routes.ts';
 import { organisationRoutes } from '../organisation/routes.ts';
 import { ownershipRoutes } from '../ownership/routes.ts';
+import { parentInputRoutes } from '../parentInput/routes.ts';
 import { pdfRoutes } from '../pdf/routes.ts';
 import { peopleRoutes } from '../people/routes.ts';
 import { privacyRoutes } from '../privacy/routes.ts';
@@ -35,6 +36,7 @@ export const routes = {
   ...notificationRoutes,
   ...organisationRoutes,
   ...ownershipRoutes,
+  ...parentInputRoutes,
   ...pdfRoutes,
   ...peopleRoutes,
   ...privacyRoutes,

@@ -10,7 +10,7 @@ export const mediaRoutes = {
     summary: 'Upload the bytes of a media item that saving its document created. A repeat has no effect.',
     method: 'PUT',
     path: '/media/:mediaId',
-    roles: STAFF_ROLES,
+    roles: ROLES,
     isUpload: true,
     input: mediaIdSchema,
     output: emptySchema,

@@ -11,6 +11,7 @@ export const NOTIFICATION_KINDS = [
   'important_notice',
   'submitted',
   'returned',
+  'home_post',
 ] as const;
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
 
@@ -55,6 +56,7 @@ const ACTION_TEXTS: Record<NotificationKind, string> = {
   important_notice: 'posted an important notice',
   submitted: 'submitted a document for review',
   returned: 'returned your document with a note',
+  home_post: 'shared something from home',
 };
 
 /** The text holds nothing that a user wrote, so it is safe on a lock screen and in an inbox. */

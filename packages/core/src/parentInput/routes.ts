@@ -11,7 +11,12 @@ export const parentInputRoutes = {
     method: 'PUT',
     path: '/home-posts/:docId',
     roles: PARENT_ROLES,
-    input: object({ docId: idField(), childId: idField(), text: homePostTextField, mediaIds: idListField(MAX_HOME_POST_PHOTO_COUNT) }),
+    input: object({
+      docId: idField(),
+      childId: idField(),
+      text: homePostTextField,
+      mediaIds: idListField(MAX_HOME_POST_PHOTO_COUNT),
+    }),
     output: emptySchema,
   },
   deleteHomePost: {

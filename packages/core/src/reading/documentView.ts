@@ -62,6 +62,7 @@ const staffDetailsSchema = object({
 
 export const documentViewSchema = documentSummarySchema.shape({
   status: enumField(DOCUMENT_STATUSES),
+  isHomePost: booleanField(),
   serviceName: stringField(),
   body: richTextOutputSchema,
   media: listField(mediaViewSchema),

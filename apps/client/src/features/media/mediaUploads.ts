@@ -17,7 +17,7 @@ function createUploadWrite(routeName: UploadRouteName): WriteDefinition<UploadRo
   return {
     routeName,
     getEntityKey: ({ mediaId }) => getMediaEntityKey(mediaId),
-    invalidates: ['getEditableDocument', 'getDocument', 'listDocuments', 'listOwnDrafts'],
+    invalidates: ['getEditableDocument', 'getDocument', 'listDocuments', 'listOwnDrafts', 'listTimeline'],
     onAcknowledged: ({ mediaId }, _output, scope) => forgetLocalFile(mediaId, scope),
     onFailed: cancelDependentPublish,
     onDiscarded: ({ input }, scope) => forgetLocalFile(input.mediaId, scope),

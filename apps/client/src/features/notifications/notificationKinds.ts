@@ -5,6 +5,7 @@ import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
@@ -29,5 +30,6 @@ export const KIND_DETAILS: Record<NotificationKind, KindDetails> = {
   notice: { label: 'Notices', icon: Megaphone, tone: 'blue', roles: PARENT_ROLES },
   important_notice: { label: 'Important notices', icon: TriangleAlert, tone: 'rose', roles: PARENT_ROLES },
   submitted: { label: 'Documents to review', icon: ClipboardCheck, tone: 'amber', roles: ADMIN_ROLES },
+  home_post: { label: 'Posts from home', icon: HeartHandshake, tone: 'green', roles: STAFF_ROLES },
   returned: { label: 'Returned documents', icon: Undo, tone: 'rose', roles: STAFF_ROLES },
 };

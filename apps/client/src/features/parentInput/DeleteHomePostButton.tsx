@@ -11,7 +11,10 @@ export function DeleteHomePostButton({ docId }: { docId: string }): ReactElement
   const { role } = useProfile();
   const navigator = useNavigator();
   const [isConfirming, setIsConfirming] = useState(false);
-  const deletePost = useRouteMutation('deleteHomePost', { invalidates: [...homePostWrite.invalidates, 'listDocuments'], successMessage: 'Deleted' });
+  const deletePost = useRouteMutation('deleteHomePost', {
+    invalidates: [...homePostWrite.invalidates, 'listDocuments'],
+    successMessage: 'Deleted',
+  });
   if (role === 'educator') {
     return null;
   }

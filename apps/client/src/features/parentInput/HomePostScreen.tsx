@@ -41,7 +41,10 @@ function HomePostForm({ ward }: { ward: Ward }): ReactElement {
   const childName = getShortName(ward);
 
   function updateDraft(change: (draft: HomePostDraft) => Partial<HomePostDraft>): Promise<void> {
-    return drafts.update(({ [ward.id]: draft = emptyDraft, ...others }) => ({ ...others, [ward.id]: { ...draft, ...change(draft) } }));
+    return drafts.update(({ [ward.id]: draft = emptyDraft, ...others }) => ({
+      ...others,
+      [ward.id]: { ...draft, ...change(draft) },
+    }));
   }
 
   const adder = useAddMedia(media.length, async (item) => {
@@ -59,7 +62,12 @@ function HomePostForm({ ward }: { ward: Ward }): ReactElement {
   }
 
   async function sendPost(): Promise<void> {
-    const input = { docId, childId: ward.id, text: await homePostTextField.validate(text), mediaIds: media.map(({ id }) => id) };
+    const input = {
+      docId,
+      childId: ward.id,
+      text: await homePostTextField.validate(text),
+      mediaIds: media.map(({ id }) => id),
+    };
     await outbox.enqueue(userId, homePostWrite, input, { label: `${childName} at home` });
     await queueUploads(scope, docId, media);
     await drafts.remove(ward.id);
@@ -76,7 +84,18 @@ function HomePostForm({ ward }: { ward: Ward }): ReactElement {
   }
 
   return (
-    <Screen title={TITLE} footer={<Button label="Share with educators" icon={Send} isLoading={isSending} disabled={adder.preparingCount > 0} onPress={handleSend} />}>
+    <Screen
+      title={TITLE}
+      footer={
+        <Button
+          label="Share with educators"
+          icon={Send}
+          isLoading={isSending}
+          disabled={adder.preparingCount > 0}
+          onPress={handleSend}
+        />
+      }
+    >
       <TextField
         label={`What has ${childName} been up to?`}
         placeholder="A weekend adventure, a new word, a big question…"
@@ -94,8 +113,18 @@ function HomePostForm({ ward }: { ward: Ward }): ReactElement {
         <Row wraps>
           {media.map((item, index) => (
             <View key={item.id}>
-              <MediaImage media={item} variant="thumbnail" style={{ width: 104, height: 104, borderRadius: RADIUS.button }} />
-              <IconButton icon={X} variant="secondary" label={`Remove photo ${index + 1}`} onPress={() => void removePhoto(item.id)} style={{ position: 'absolute', top: 0, right: 0 }} />
+              <MediaImage
+                media={item}
+                variant="thumbnail"
+                style={{ width: 104, height: 104, borderRadius: RADIUS.button }}
+              />
+              <IconButton
+                icon={X}
+                variant="secondary"
+                label={`Remove photo ${index + 1}`}
+                onPress={() => void removePhoto(item.id)}
+                style={{ position: 'absolute', top: 0, right: 0 }}
+              />
             </View>
           ))}
         </Row>
@@ -103,12 +132,31 @@ function HomePostForm({ ward }: { ward: Ward }): ReactElement {
       {adder.isCameraDenied && <CameraDeniedNotice onOpenLibrary={() => void adder.openLibrary()} />}
       {media.length < MAX_HOME_POST_PHOTO_COUNT && (
         <Row wraps>
-          <Button label="Add a photo" icon={Images} variant="secondary" isCompact isLoading={adder.preparingCount > 0} onPress={() => void adder.openLibrary()} />
-          {device.picker.hasCamera && <Button label="Take one" icon={Camera} variant="secondary" isCompact onPress={() => void adder.openCamera('photo')} />}
+          <Button
+            label="Add a photo"
+            icon={Images}
+            variant="secondary"
+            isCompact
+            isLoading={adder.preparingCount > 0}
+            onPress={() => void adder.openLibrary()}
+          />
+          {device.picker.hasCamera && (
+            <Button
+              label="Take one"
+              icon={Camera}
+              variant="secondary"
+              isCompact
+              onPress={() => void adder.openCamera('photo')}
+            />
+          )}
         </Row>
       )}
       <FieldError message={adder.errorMessage} />
-      <Banner icon={Lock} tone="neutral" message={`Only you and the service’s staff see this. It joins ${childName}’s journal.`} />
+      <Banner
+        icon={Lock}
+        tone="neutral"
+        message={`Only you and the service’s staff see this. It joins ${childName}’s journal.`}
+      />
     </Screen>
   );
 }

@@ -11,7 +11,10 @@ export interface HomePostDraft {
 }
 
 /** A half-written post, by child id. */
-export const homePostDraftCollection: UserCollectionDefinition<HomePostDraft> = { name: 'homePostDrafts', isUnsentWork: true };
+export const homePostDraftCollection: UserCollectionDefinition<HomePostDraft> = {
+  name: 'homePostDrafts',
+  isUnsentWork: true,
+};
 
 export const homePostWrite: WriteDefinition<'createHomePost'> = {
   routeName: 'createHomePost',

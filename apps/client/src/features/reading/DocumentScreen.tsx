@@ -17,6 +17,7 @@ import { EngagementSection } from '../engagement/EngagementSection';
 import { ENGAGEMENT_ROUTES } from '../engagement/engagementWrites';
 import { DownloadMediaButton } from '../media/DownloadMediaButton';
 import { MediaCarousel } from '../media/MediaCarousel';
+import { DeleteHomePostButton } from '../parentInput/DeleteHomePostButton';
 import { ExportPdfButton } from '../pdf/ExportPdfButton';
 import { DocumentArticle } from './DocumentArticle';
 import { StaffDetailsCard } from './StaffDetailsCard';
@@ -38,6 +39,7 @@ function DocumentHeaderActions({ document }: { document: DocumentView }): ReactE
     <>
       {document.media.length > 0 && <DownloadMediaButton media={document.media} />}
       <ExportPdfButton docId={document.id} />
+      {document.isHomePost && <DeleteHomePostButton docId={document.id} />}
       {document.staffDetails && document.type !== 'parent_input' && <DocumentActions docId={document.id} />}
     </>
   );

@@ -43,6 +43,7 @@ export interface DocumentTables {
     title: string;
     body: JSONColumnType<RichText>;
     staffOnly: Generated<boolean>;
+    isHomePost: Generated<boolean>;
     staffNotes: Generated<string>;
     exemptPhrases: Generated<string[]>;
     returnNote: string | null;

@@ -1,8 +1,8 @@
 import type { documentRoutes } from '@childcare/core/documents/routes.ts';
 import type { Handlers } from '../../http/handler.ts';
 import { recordAuditEvent } from '../audit/recordAuditEvent.ts';
-import { deleteRemovedMediaFilesJob } from '../media/deleteRemovedMediaFiles.ts';
 import { archiveDocument, publishDocument, restoreDocument, returnDocument, submitDocument } from './changeStatus.ts';
+import { deleteDocument } from './deleteDocument.ts';
 import { getEditableDocument, listOwnDrafts } from './editableDocuments.ts';
 import { listLinkableUsers } from './linkableUsers.ts';
 import { listReviewQueue } from './listReviewQueue.ts';
@@ -24,11 +24,8 @@ export const documentHandlers: Handlers<typeof documentRoutes> = {
   listSiblingGroups,
 
   async deleteDraft(context, { docId }) {
-    const { database, actor, jobQueue } = context;
-    requireAction('delete', actor, await lockDocument(context, docId));
-    await database.deleteFrom('document').where('id', '=', docId).execute();
-    await jobQueue.enqueue(database, deleteRemovedMediaFilesJob, { orgId: actor.orgId, docId });
-    await recordAuditEvent(context, 'document.deleted', docId);
+    requireAction('delete', context.actor, await lockDocument(context, docId));
+    await deleteDocument(context, docId);
     return {};
   },
 

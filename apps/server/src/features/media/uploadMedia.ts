@@ -23,7 +23,11 @@ export async function uploadMedia(context: ActorContext, mediaId: string, reques
   if (media.uploadState === 'done') {
     return;
   }
-  requireAction('edit', context.actor, await lockDocument(context, media.docId));
+  const document = await lockDocument(context, media.docId);
+  const isOwnHomePost = document.type === 'parent_input' && document.authorId === context.actor.userId;
+  if (!isOwnHomePost) {
+    requireAction('edit', context.actor, document);
+  }
   await setUploadState(context, mediaId, 'uploading');
   try {
     await receiveUpload(context, request, media.kind, (uploadPath) => storeMedia(context, media, uploadPath));

@@ -6,7 +6,7 @@ import { requireDocument } from '../../access/documents.ts';
 import { ConflictError, InvalidInputError } from '../../http/errors.ts';
 import type { Handler } from '../../http/handler.ts';
 import { recordAuditEvent } from '../audit/recordAuditEvent.ts';
-import { deleteRemovedMediaFilesJob } from '../media/deleteRemovedMediaFiles.ts';
+import { deleteDocument } from '../documents/deleteDocument.ts';
 import { deleteChildJob } from './deleteChildJob.ts';
 import { deleteOrganisationJob } from './deleteOrganisationJob.ts';
 
@@ -54,15 +54,10 @@ export const deleteChild: Handler<'deleteChild'> = async (context, { childId, co
 };
 
 export const deleteArchivedDocument: Handler<'deleteArchivedDocument'> = async (context, { docId }) => {
-  const { database, actor, jobQueue } = context;
-  await requireDocument(context, docId);
-  await database
-    .deleteFrom('document')
-    .where((eb) => eb.and({ id: docId, status: 'archived' }))
-    .returning('id')
-    .executeTakeFirstOrThrow(() => new ConflictError('not_archived', `docId ${docId} is not archived`));
-  await jobQueue.enqueue(database, deleteRemovedMediaFilesJob, { orgId: actor.orgId, docId });
-  await recordAuditEvent(context, 'document.deleted', docId);
+  if ((await requireDocument(context, docId)).status !== 'archived') {
+    throw new ConflictError('not_archived', `docId ${docId} is not archived`);
+  }
+  await deleteDocument(context, docId);
   return {};
 };
 

@@ -11,15 +11,31 @@ import { deleteDocument } from '../documents/deleteDocument.ts';
 import { notifyUsers } from '../notifications/notifyUsers.ts';
 import { insertParentInput } from './insertParentInput.ts';
 
-const PHOTO_DETAILS = { kind: 'photo', caption: '', fileName: null, showsChildren: true, hasAutomaticTags: false } as const;
+const PHOTO_DETAILS = {
+  kind: 'photo',
+  caption: '',
+  fileName: null,
+  showsChildren: true,
+  hasAutomaticTags: false,
+} as const;
 
 export const parentInputHandlers: Handlers<typeof parentInputRoutes> = {
   async createHomePost(context, { docId, childId, text, mediaIds }) {
     const { database, actor } = context;
     await requireChildren(context, [childId]);
     const child = await database.selectFrom('child').selectAll().where('id', '=', childId).executeTakeFirstOrThrow();
-    await insertParentInput(context, { docId, childId, title: `${getShortName(child)} at home`, body: createRichText(text), isHomePost: true });
-    await replaceMedia(context, docId, mediaIds.map((id) => ({ id, ...PHOTO_DETAILS, childIds: [childId] })));
+    await insertParentInput(context, {
+      docId,
+      childId,
+      title: `${getShortName(child)} at home`,
+      body: createRichText(text),
+      isHomePost: true,
+    });
+    await replaceMedia(
+      context,
+      docId,
+      mediaIds.map((id) => ({ id, ...PHOTO_DETAILS, childIds: [childId] })),
+    );
     // A family sees its own photo whatever the child's consent.
     await database.updateTable('media').set({ hasBeenShared: true }).where('docId', '=', docId).execute();
     await notifyUsers(context, {

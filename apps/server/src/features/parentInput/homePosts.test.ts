@@ -1,4 +1,8 @@
-import { buildMediaDetails, createPublishedDocument, editDocument } from '@childcare/test-support/factories/documents.ts';
+import {
+  buildMediaDetails,
+  createPublishedDocument,
+  editDocument,
+} from '@childcare/test-support/factories/documents.ts';
 import { createPng } from '@childcare/test-support/factories/media.ts';
 import { createParent, createTwoFamilies, updateRow } from '@childcare/test-support/factories/people.ts';
 import { setUpTestServer } from '@childcare/test-support/setUpTestServer.ts';
@@ -53,7 +57,9 @@ test.each([
 test('hides another child’s name in an educator’s comment on the post', async () => {
   const { api, educator, docId } = await createHomePost();
 
-  await server.createApiClient(educator).addComment({ docId, commentId: randomUUID(), text: 'Noah loved hearing this.', parentCommentId: null });
+  await server
+    .createApiClient(educator)
+    .addComment({ docId, commentId: randomUUID(), text: 'Noah loved hearing this.', parentCommentId: null });
 
   expect((await api.listComments({ docId })).items).toMatchObject([{ text: 'A friend loved hearing this.' }]);
 });

@@ -8,6 +8,8 @@ export interface ParentInput {
   childId: string;
   title: string;
   body: RichText;
+  /** The author reads it too, in their timeline and journal. */
+  isHomePost?: boolean;
 }
 
 /**
@@ -16,7 +18,7 @@ export interface ParentInput {
  */
 export async function insertParentInput(
   context: ActorContext,
-  { docId, childId, title, body }: ParentInput,
+  { docId, childId, title, body, isHomePost = false }: ParentInput,
 ): Promise<void> {
   const { database, actor, now } = context;
   const { roomId, timeZone } = await database
@@ -36,6 +38,7 @@ export async function insertParentInput(
       type: 'parent_input',
       status: 'published',
       staffOnly: true,
+      isHomePost,
       title,
       body: JSON.stringify(body),
       occurredOn: getCalendarDate(now, timeZone),

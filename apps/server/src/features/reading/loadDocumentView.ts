@@ -44,7 +44,15 @@ export async function loadDocumentView(context: ActorContext, docId: string): Pr
   const { database, actor } = context;
   // One statement, so that the text and its stored names come from the same version.
   const storedRow = await selectDocumentSummaries(database, actor)
-    .select(['status', 'body', 'exemptPhrases', 'publishedAt', 'updatedAt', serviceName.as('serviceName')])
+    .select([
+      'status',
+      'isHomePost',
+      'body',
+      'exemptPhrases',
+      'publishedAt',
+      'updatedAt',
+      serviceName.as('serviceName'),
+    ])
     .select([uploadedMedia.as('media'), selectFamilyCandidates(actor).as('candidates')])
     .select((eb) => [
       eb.parens(isDocumentVisible(actor)).as('isVisible'),
@@ -72,6 +80,7 @@ export async function loadDocumentView(context: ActorContext, docId: string): Pr
     body,
     media: media.map((item) => mapMediaView(context, item)),
     status: row.status,
+    isHomePost: row.isHomePost,
     serviceName: row.serviceName,
     outcomes: row.outcomes,
     publishedAt: row.publishedAt?.toISOString() ?? null,
