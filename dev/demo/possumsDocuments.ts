@@ -21,7 +21,7 @@ export const POSSUMS_DOCUMENTS: DemoDocument[] = [
       Isla showed Zara how to hold the stem low and blow gently. They ran after the seeds to see where each one landed.` },
   { ...TOM, workdaysAgo: 1, type: 'observation', status: 'submitted', children: ['Leo'], title: 'Leo writes the first letter of his name', outcomes: ['EYLF-5.4'], pictures: ['boat'],
     body: 'Leo finished his boat, turned the page over and drew two careful lines. “That’s my L. It’s a corner.” He then found the same shape on his locker.' },
-  { ...PRIYA, workdaysAgo: 1, type: 'daily_update', children: 'room', title: 'Sour, sweet and in between', outcomes: ['EYLF-3.2', 'EYLF-5.1'], pictures: ['citrus'],
+  { ...PRIYA, workdaysAgo: 1, type: 'daily_update', children: 'room', title: 'Sour, sweet and in between', outcomes: ['EYLF-3.2', 'EYLF-5.1', 'NQS-2.1'], pictures: ['citrus'],
     body: `# Our day
       We sliced lemons, limes and oranges, held them up to the window and then, bravely, tasted them. Omar sorted the slices from sweetest to sourest, and Evie asked for lemon twice.
       # Children’s voices
@@ -30,14 +30,14 @@ export const POSSUMS_DOCUMENTS: DemoDocument[] = [
       Which fruit had the most seeds?` },
   { ...PRIYA, workdaysAgo: 2, type: 'observation', children: ['Zara'], title: 'Zara mixes a new green', outcomes: ['EYLF-4.2'], pictures: ['brushes', 'caterpillar'],
     body: 'The green paint had run out. Zara tried blue with a little yellow, frowned, and added yellow one brushful at a time until it matched the leaf on the table. She wrote a “recipe” in dots so that others could make it too.' },
-  { ...TOM, workdaysAgo: 3, type: 'learning_story', children: ['Tama', 'Isla', 'Leo', 'Mia'], title: 'Building a dam at bush kinder', outcomes: ['EYLF-1.4', 'EYLF-4.2'], pictures: ['creek', 'boat'],
+  { ...TOM, workdaysAgo: 3, type: 'learning_story', children: ['Tama', 'Isla', 'Leo', 'Mia'], title: 'Building a dam at bush kinder', outcomes: ['EYLF-1.4', 'EYLF-4.2', 'NQS-1.2', 'NQS-3.2'], pictures: ['creek', 'boat'],
     body: `# What happened
       After the rain the creek was running, and Tama wanted to make it stop. Isla and Leo carried rocks while Mia packed the gaps with wet leaves. Each time the water found a way through, they stood back and talked about where it was sneaking out.
       # What learning did we see?
       The group shared one plan, gave each other jobs and treated every leak as information. Before we left they took the dam apart “so the tadpoles can get home”.
       # A question for home
       Where does the rain go at your place?` },
-  { ...PRIYA, workdaysAgo: 4, type: 'reflection', staffOnly: true, children: ['Evie'], title: 'Calmer mornings with the hens', outcomes: ['EYLF-1.1'],
+  { ...PRIYA, workdaysAgo: 4, type: 'reflection', staffOnly: true, children: ['Evie'], title: 'Calmer mornings with the hens', outcomes: ['EYLF-1.1', 'NQS-5.1', 'NQS-6.1'],
     body: `# What happened
       Goodbyes have been hard for Evie this month. On the two mornings that she took the scraps out to the hens, she settled within minutes.
       # What will we change?
@@ -76,7 +76,7 @@ export const POSSUMS_DOCUMENTS: DemoDocument[] = [
       Mia and Evie found a caterpillar on the lemon tree and checked on it every hour. They brought it the storybook so that it would know what to do next.
       # What learning did we see?
       They connected a familiar story with a living thing, and noticed where the two differed: “This one only likes leaves.”` },
-  { ...PRIYA, workdaysAgo: 26, type: 'reflection', staffOnly: true, children: ['Tama', 'Jack'], title: 'Is pack-away time too rushed?',
+  { ...PRIYA, workdaysAgo: 26, type: 'reflection', staffOnly: true, children: ['Tama', 'Jack'], title: 'Is pack-away time too rushed?', outcomes: ['NQS-1.1', 'NQS-1.3'],
     body: `# What happened
       Tama and Jack were upset three times this week when their building had to come down for lunch.
       # What will we change?

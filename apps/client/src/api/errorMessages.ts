@@ -19,6 +19,7 @@ const ERROR_MESSAGES: Record<string, string> = {
   invalid_credentials: 'That e-mail and password don’t match.',
   invalid_input: 'Some details need fixing.',
   invalid_text: 'The text has a character that can’t be saved. Retype any pasted part.',
+  register_too_long: 'That’s too long for one PDF. Choose fewer dates, or export the CSV.',
   last_admin: 'Your organisation needs at least one admin.',
   network: 'Check your connection and try again.',
   not_archived: 'Archive this first.',

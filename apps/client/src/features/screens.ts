@@ -11,6 +11,7 @@ import { organisationScreens } from './organisation/screens';
 import { parentInputScreens } from './parentInput/screens';
 import { peopleScreens } from './people/screens';
 import { readingScreens } from './reading/screens';
+import { reportScreens } from './reports/screens';
 import { settingsScreens } from './settings/screens';
 import { sharedDeviceScreens } from './sharedDevice/screens';
 import { syncScreens } from './sync/screens';
@@ -30,6 +31,7 @@ export const screens = {
   ...parentInputScreens,
   ...peopleScreens,
   ...readingScreens,
+  ...reportScreens,
   ...settingsScreens,
   ...sharedDeviceScreens,
   ...syncScreens,

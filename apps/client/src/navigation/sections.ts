@@ -1,6 +1,7 @@
 import { ROLES, STAFF_ROLES, type Role } from '@childcare/core/api/route.ts';
 import type { LucideIcon } from 'lucide-react-native';
 import Camera from 'lucide-react-native/icons/camera';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import House from 'lucide-react-native/icons/house';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
@@ -64,6 +65,14 @@ const SECTIONS: NavigationSection[] = [
   },
   { screenName: 'Notices', label: 'Notices', icon: Megaphone, roles: ['parent'], layouts: ['tablet', 'computer'] },
   { screenName: 'People', label: 'People', icon: Users, tone: 'violet', roles: STAFF_ROLES, layouts: ['computer'] },
+  {
+    screenName: 'Reports',
+    label: 'Reports',
+    icon: ChartColumn,
+    tone: 'rose',
+    roles: STAFF_ROLES,
+    layouts: ['computer'],
+  },
   {
     screenName: 'Settings',
     label: 'Settings',

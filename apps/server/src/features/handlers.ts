@@ -17,6 +17,7 @@ import { pdfHandlers } from './pdf/handlers.ts';
 import { peopleHandlers } from './people/handlers.ts';
 import { privacyHandlers } from './privacy/handlers.ts';
 import { readingHandlers } from './reading/handlers.ts';
+import { reportHandlers } from './reports/handlers.ts';
 import { rosterHandlers } from './roster/handlers.ts';
 import { serviceDeviceHandlers } from './serviceDevices/handlers.ts';
 import { settingsHandlers } from './settings/handlers.ts';
@@ -41,6 +42,7 @@ export const handlers: Handlers<Routes> = {
   ...peopleHandlers,
   ...privacyHandlers,
   ...readingHandlers,
+  ...reportHandlers,
   ...rosterHandlers,
   ...serviceDeviceHandlers,
   ...settingsHandlers,

@@ -16,6 +16,7 @@ import { pdfRoutes } from '../pdf/routes.ts';
 import { peopleRoutes } from '../people/routes.ts';
 import { privacyRoutes } from '../privacy/routes.ts';
 import { readingRoutes } from '../reading/routes.ts';
+import { reportRoutes } from '../reports/routes.ts';
 import { rosterRoutes } from '../roster/routes.ts';
 import { serviceDeviceRoutes } from '../serviceDevices/routes.ts';
 import { settingsRoutes } from '../settings/routes.ts';
@@ -41,6 +42,7 @@ export const routes = {
   ...peopleRoutes,
   ...privacyRoutes,
   ...readingRoutes,
+  ...reportRoutes,
   ...rosterRoutes,
   ...serviceDeviceRoutes,
   ...settingsRoutes,

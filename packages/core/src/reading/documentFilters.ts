@@ -13,6 +13,8 @@ export const documentFiltersSchema = object({
   childId: idField().optional(),
   roomId: idField().optional(),
   authorId: idField().optional(),
+  /** Also matches the outcomes under it. */
+  outcomeId: idField().optional(),
   /** Without it, the list has every status except `archived`. */
   status: enumField(DOCUMENT_STATUSES).optional(),
   /** Inclusive bounds on `occurredOn`. */

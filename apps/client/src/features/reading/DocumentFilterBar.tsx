@@ -8,6 +8,7 @@ import { ChipGroup, ChipScroller } from '../../ui/Chip';
 import type { Option } from '../../ui/Choice';
 import { useLayout } from '../../ui/layout';
 import { SortChip } from '../../ui/SortChip';
+import { OutcomeFilter } from '../reports/OutcomeFilter';
 import { useRoomChildren } from '../rooms/useRoomChildren';
 import { useRoomOptions } from '../rooms/useRoomOptions';
 import { DateRangeFilter } from './DateRangeFilter';
@@ -83,6 +84,12 @@ export function DocumentFilterBar({ filters, onChange }: Props): ReactElement {
     {
       isActive: filters.childId !== undefined,
       element: <ChildFilter key="child" filters={filters} onChange={onChange} />,
+    },
+    {
+      isActive: filters.outcomeId !== undefined,
+      element: (
+        <OutcomeFilter key="outcome" outcomeId={filters.outcomeId} onChange={(outcomeId) => onChange({ outcomeId })} />
+      ),
     },
     {
       isActive: filters.authorId !== undefined,

@@ -22,7 +22,7 @@ import { useDocumentRows } from './useDocumentRows';
 import { useRefetchOnFocus } from './useRefetchOnFocus';
 import { useToday } from './useToday';
 
-const FILTER_NAMES = ['type', 'childId', 'roomId', 'authorId', 'status', 'fromDate', 'toDate'] as const;
+const FILTER_NAMES = ['type', 'childId', 'roomId', 'authorId', 'outcomeId', 'status', 'fromDate', 'toDate'] as const;
 
 /** The filters are the screen's parameters, so that other screens and bookmarks can link to a filtered list. */
 export function DocumentationScreen(params: Omit<DocumentFilters, 'search'>): ReactElement {

@@ -47,6 +47,7 @@ function matchesFilters({ status, authorId, content }: WorkingDocument, filters:
     (filters.type ?? content.type) === content.type &&
     (filters.roomId ?? content.roomId) === content.roomId &&
     (filters.childId === undefined || content.childIds.includes(filters.childId)) &&
+    (filters.outcomeId === undefined || content.outcomeIds.includes(filters.outcomeId)) &&
     (filters.fromDate ?? content.occurredOn) <= content.occurredOn &&
     (filters.toDate ?? content.occurredOn) >= content.occurredOn &&
     matchesSearch(`${content.title} ${getPlainText(content.body)}`, filters.search ?? '')

@@ -10,6 +10,7 @@ import type { Tables } from '../../database/database.ts';
 import { createPage, PAGE_SIZE } from '../../database/paging.ts';
 import type { ActorContext } from '../../http/handler.ts';
 import { mapMediaView, MEDIA_VIEW_COLUMNS } from '../media/mapMediaView.ts';
+import { selectOutcomeDescendants } from '../reports/outcomeDescendants.ts';
 import { getDocumentOrder, sortTitle } from './documentOrder.ts';
 import { mapDocumentSummary, selectDocumentSummaries } from './documentSummary.ts';
 import { createStaffSearchPredicate } from './search.ts';
@@ -27,7 +28,14 @@ const cover = jsonObjectFrom(
     .limit(1),
 );
 
-function matchesFilters({ type, roomId, authorId, status, childId, fromDate, toDate }: DocumentFilters): Predicate {
+function hasOutcome(outcomeId: string): Predicate {
+  return sql<SqlBool>`document.id in (
+    select doc_id from document_outcome join ${selectOutcomeDescendants([outcomeId])} descendant on descendant.id = outcome_id
+  )`;
+}
+
+function matchesFilters(filters: DocumentFilters): Predicate {
+  const { type, roomId, authorId, status, childId, outcomeId, fromDate, toDate } = filters;
   const conditions = [
     status ? eb('document.status', '=', status) : eb('document.status', '<>', 'archived'),
     type && eb('document.type', '=', type),
@@ -36,6 +44,7 @@ function matchesFilters({ type, roomId, authorId, status, childId, fromDate, toD
     fromDate && eb('document.occurredOn', '>=', fromDate),
     toDate && eb('document.occurredOn', '<=', toDate),
     childId && sql<SqlBool>`document.id in (select doc_id from document_child where child_id = ${childId})`,
+    outcomeId && hasOutcome(outcomeId),
   ];
   return eb.and(conditions.filter((condition) => typeof condition === 'object'));
 }

@@ -1,0 +1,27 @@
+import type { ChildCoverage, ReportOutcome } from './report.ts';
+
+/** The customary short names of the five outcomes that EYLF and MTOP share. */
+const OUTCOME_SHORT_NAMES = ['Identity', 'Community', 'Wellbeing', 'Learning', 'Communication'];
+const MIN_SCALE_COUNT = 3;
+
+export type CoverageLevel = 'none' | 'low' | 'medium' | 'high';
+
+/** "1 Identity" for EYLF-1, otherwise the outcome's title. */
+export function getOutcomeLabel({ code, title }: ReportOutcome): string {
+  const outcomeNumber = /^(?:EYLF|MTOP)-([1-5])$/.exec(code)?.[1];
+  return outcomeNumber ? `${outcomeNumber} ${OUTCOME_SHORT_NAMES[Number(outcomeNumber) - 1]}` : title;
+}
+
+/** Returns a function that shades a count relative to the largest count of `children`. There is no target. */
+export function createCoverageScale(children: ChildCoverage[]): (documentCount: number) => CoverageLevel {
+  const maxCount = Math.max(MIN_SCALE_COUNT, ...children.flatMap((child) => child.documentCounts));
+  return (documentCount) => {
+    if (documentCount === 0) {
+      return 'none';
+    }
+    if (documentCount * 3 <= maxCount) {
+      return 'low';
+    }
+    return documentCount * 3 <= maxCount * 2 ? 'medium' : 'high';
+  };
+}
