@@ -1,5 +1,5 @@
 import { ValidationError, type AnyObjectSchema } from 'yup';
-import { emailField } from '../api/fields.ts';
+import { emailField, requiredTextField } from '../api/fields.ts';
 import { roomDetailsSchema } from '../organisation/organisation.ts';
 import { childDetailsSchema, type ChildName } from '../people/child.ts';
 import { contactDetailsSchema } from '../people/person.ts';
@@ -13,7 +13,10 @@ const ENROLLED_STATUS_PATTERN = /^(|active|enrolled|current|casual|permanent|con
 
 const nameSchema = childDetailsSchema.pick(['firstName', 'lastName', 'preferredName']);
 const roomNameSchema = roomDetailsSchema.pick(['name']);
-const guardianSchema = contactDetailsSchema.shape({ email: emailField() });
+const guardianSchema = contactDetailsSchema.shape({
+  name: requiredTextField(120, 'Enter the guardian’s name'),
+  email: emailField(),
+});
 
 export interface RosterGuardian {
   name: string;
