@@ -171,6 +171,15 @@ test('sends a refused write on Retry once access is restored', async () => {
   expect(await listDrafts(fixture)).toMatchObject([{ title: 'Refused' }]);
 });
 
+test('shows a refused write’s text to its author', async () => {
+  const { phone } = await createRefusedDraft();
+  await launchApp({ phone, path: 'waiting-to-send' });
+
+  await press('Show text');
+
+  expect(await screen.findByText(/We followed a bee/)).toBeOnTheScreen();
+});
+
 test('removes a refused write when its author discards it', async () => {
   const { phone } = await createRefusedDraft();
   await launchApp({ phone, path: 'waiting-to-send' });
