@@ -1,6 +1,7 @@
 import type { ServerOptions } from '@childcare/server/createServer.ts';
 import { createDemoContext } from './demoContext.ts';
 import { seedAttendance } from './seedAttendance.ts';
+import { seedCare } from './seedCare.ts';
 import { seedDocuments } from './seedDocuments.ts';
 import { seedEngagement } from './seedEngagement.ts';
 import { seedForms } from './seedForms.ts';
@@ -17,6 +18,7 @@ export async function seedDemo(options: ServerOptions): Promise<void> {
     await seedPeople(demo);
     await seedServiceDevices(demo);
     await seedAttendance(demo);
+    await seedCare(demo);
     await seedDocuments(demo);
     await seedEngagement(demo);
     await seedForms(demo);

@@ -1,4 +1,4 @@
-import { ATTENDANCE_DATE, buildAttendanceEvent } from '@childcare/test-support/factories/attendance.ts';
+import { buildAttendanceEvent } from '@childcare/test-support/factories/attendance.ts';
 
 export default {
   recordAttendanceEvent: {
@@ -8,8 +8,4 @@ export default {
   },
   getRoomAttendance: { caller: 'educator', createInput: ({ room }) => ({ roomId: room.id }) },
   listRoomGuardians: { caller: 'educator', createInput: ({ room }) => ({ roomId: room.id }) },
-  getWardAttendance: {
-    caller: 'parent',
-    createInput: ({ ownChild }) => ({ childId: ownChild.id, date: ATTENDANCE_DATE }),
-  },
 };

@@ -1,6 +1,7 @@
 import { accountScreens } from './accounts/screens';
 import { attendanceScreens } from './attendance/screens';
 import { captureScreens } from './capture/screens';
+import { careScreens } from './care/screens';
 import { documentScreens } from './documents/screens';
 import { formScreens } from './forms/screens';
 import { homeScreens } from './home/screens';
@@ -20,6 +21,7 @@ import { syncScreens } from './sync/screens';
 export const screens = {
   ...accountScreens,
   ...attendanceScreens,
+  ...careScreens,
   ...captureScreens,
   ...documentScreens,
   ...formScreens,

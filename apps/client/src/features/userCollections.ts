@@ -1,6 +1,7 @@
 import type { UserCollectionDefinition } from '../storage/userCollection';
 import { attendanceEventCollection } from './attendance/attendanceWrite';
 import { captureCollection } from './capture/captureStore';
+import { careEntryCollection } from './care/careWrite';
 import { documentCollections } from './documents/documentCollections';
 import { commentDraftCollection } from './engagement/commentDraftCollection';
 import { answerDraftCollection, formDraftCollection } from './forms/formStorage';
@@ -13,6 +14,7 @@ import { roomSelectionCollection } from './rooms/roomSelectionCollection';
 export const userCollections: UserCollectionDefinition<unknown>[] = [
   attendanceEventCollection,
   captureCollection,
+  careEntryCollection,
   ...documentCollections,
   commentDraftCollection,
   answerDraftCollection,

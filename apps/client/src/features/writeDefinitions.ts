@@ -1,5 +1,6 @@
 import type { WriteDefinition } from '../sync/writeDefinition';
 import { attendanceWrite } from './attendance/attendanceWrite';
+import { careWrite } from './care/careWrite';
 import { documentWrites } from './documents/documentWrites';
 import { engagementWrites } from './engagement/engagementWrites';
 import { submitAnswersWrite } from './forms/formStorage';
@@ -10,6 +11,7 @@ import { homePostWrite } from './parentInput/homePostWrite';
 /** Every write that can be queued. The outbox finds a stored entry's definition here by its route. */
 export const writeDefinitions: WriteDefinition[] = [
   attendanceWrite,
+  careWrite,
   ...documentWrites,
   ...engagementWrites,
   homePostWrite,

@@ -1,5 +1,6 @@
 import { ROLES, STAFF_ROLES, type Role } from '@childcare/core/api/route.ts';
 import type { LucideIcon } from 'lucide-react-native';
+import Apple from 'lucide-react-native/icons/apple';
 import Camera from 'lucide-react-native/icons/camera';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
@@ -50,6 +51,14 @@ const SECTIONS: NavigationSection[] = [
     label: 'Attendance',
     icon: UserCheck,
     tone: 'blue',
+    roles: STAFF_ROLES,
+    layouts: ['tablet', 'computer'],
+  },
+  {
+    screenName: 'CareLog',
+    label: 'Care log',
+    icon: Apple,
+    tone: 'amber',
     roles: STAFF_ROLES,
     layouts: ['tablet', 'computer'],
   },

@@ -2,6 +2,7 @@ import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { AccountTables } from './tables/accounts.ts';
 import type { AttendanceTables } from './tables/attendance.ts';
+import type { CareTables } from './tables/care.ts';
 import type { DocumentTables } from './tables/documents.ts';
 import type { FormTables } from './tables/forms.ts';
 import type { MessageTables } from './tables/messages.ts';
@@ -15,6 +16,7 @@ import type { ReadingTables } from './tables/reading.ts';
 export interface Tables extends
   AccountTables,
   AttendanceTables,
+  CareTables,
   DocumentTables,
   FormTables,
   NoticeTables,

@@ -2,6 +2,7 @@ import type { Routes } from '@childcare/core/api/routes.ts';
 import type { Handlers } from '../http/handler.ts';
 import { accountHandlers } from './accounts/handlers.ts';
 import { attendanceHandlers } from './attendance/handlers.ts';
+import { careHandlers } from './care/handlers.ts';
 import { documentHandlers } from './documents/handlers.ts';
 import { engagementHandlers } from './engagement/handlers.ts';
 import { formHandlers } from './forms/handlers.ts';
@@ -27,6 +28,7 @@ import { templateHandlers } from './templates/handlers.ts';
 export const handlers: Handlers<Routes> = {
   ...accountHandlers,
   ...attendanceHandlers,
+  ...careHandlers,
   ...documentHandlers,
   ...engagementHandlers,
   ...formHandlers,

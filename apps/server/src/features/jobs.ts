@@ -1,6 +1,7 @@
 import type { Job } from '../jobs/jobQueue.ts';
 import { sendEmailCodeJob } from './accounts/emailCodes.ts';
 import { sendInviteJob } from './accounts/invites.ts';
+import { sendDailyReportJob } from './care/sendDailyReport.ts';
 import { markFormOverdueJob, sendAdvanceReminderJob } from './forms/reminders.ts';
 import { deleteRemovedMediaFilesJob } from './media/deleteRemovedMediaFiles.ts';
 import { deliverNotificationsJob } from './notifications/deliverNotifications.ts';
@@ -19,6 +20,7 @@ export const jobs: Job<never>[] = [
   indexChildDocumentsJob,
   markFormOverdueJob,
   sendAdvanceReminderJob,
+  sendDailyReportJob,
   sendEmailCodeJob,
   sendInviteJob,
   warnOfTrialEndJob,

@@ -1,6 +1,7 @@
 import type { InferType, Schema } from 'yup';
 import { accountRoutes } from '../accounts/routes.ts';
 import { attendanceRoutes } from '../attendance/routes.ts';
+import { careRoutes } from '../care/routes.ts';
 import { documentRoutes } from '../documents/routes.ts';
 import { engagementRoutes } from '../engagement/routes.ts';
 import { formRoutes } from '../forms/routes.ts';
@@ -27,6 +28,7 @@ import { templateRoutes } from '../templates/routes.ts';
 export const routes = {
   ...accountRoutes,
   ...attendanceRoutes,
+  ...careRoutes,
   ...documentRoutes,
   ...engagementRoutes,
   ...formRoutes,

@@ -1,14 +1,6 @@
 import { object } from 'yup';
-import {
-  booleanField,
-  dateField,
-  emptySchema,
-  idField,
-  listField,
-  stringField,
-  timestampField,
-} from '../api/fields.ts';
-import { PARENT_ROLES, STAFF_ROLES, type RouteTable } from '../api/route.ts';
+import { booleanField, dateField, emptySchema, idField, listField, stringField } from '../api/fields.ts';
+import { STAFF_ROLES, type RouteTable } from '../api/route.ts';
 import { attendanceEventInputSchema, attendanceEventSchema } from './attendanceEvent.ts';
 
 const guardianContactSchema = object({
@@ -43,16 +35,5 @@ export const attendanceRoutes = {
     roles: STAFF_ROLES,
     input: object({ roomId: idField() }),
     output: object({ guardians: listField(guardianContactSchema) }),
-  },
-  getWardAttendance: {
-    summary: 'Get the arrivals and departures of the caller’s child on date',
-    method: 'GET',
-    path: '/children/:childId/attendance/:date',
-    roles: PARENT_ROLES,
-    input: object({ childId: idField(), date: dateField() }),
-    output: object({
-      absent: booleanField(),
-      visits: listField(object({ signInAt: timestampField(), signOutAt: timestampField().nullable() })),
-    }),
   },
 } as const satisfies RouteTable;

@@ -11,11 +11,12 @@ export const NOTIFICATION_KINDS = [
   'important_notice',
   'submitted',
   'returned',
+  'daily_report',
   'home_post',
 ] as const;
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
 
-export const NOTIFICATION_TARGET_TYPES = ['conversation', 'document', 'form', 'notice'] as const;
+export const NOTIFICATION_TARGET_TYPES = ['conversation', 'daily_report', 'document', 'form', 'notice'] as const;
 export type NotificationTargetType = (typeof NOTIFICATION_TARGET_TYPES)[number];
 
 /** What a tap opens. */
@@ -56,6 +57,7 @@ const ACTION_TEXTS: Record<NotificationKind, string> = {
   important_notice: 'posted an important notice',
   submitted: 'submitted a document for review',
   returned: 'returned your document with a note',
+  daily_report: 'sent a daily report',
   home_post: 'shared something from home',
 };
 

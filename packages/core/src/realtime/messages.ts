@@ -15,7 +15,8 @@ export type EventName =
   | 'message.read'
   | 'message.typing'
   | 'notifications.changed'
-  | 'attendance.changed';
+  | 'attendance.changed'
+  | 'care.changed';
 
 export const clientMessageSchema = object({
   type: enumField(['authenticate', 'subscribe', 'unsubscribe', 'ping']),

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import Apple from 'lucide-react-native/icons/apple';
 import Camera from 'lucide-react-native/icons/camera';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import UserCheck from 'lucide-react-native/icons/user-check';
@@ -15,6 +16,7 @@ const ACTIONS: { label: string; icon: LucideIcon; tone: Tone; target: ScreenTarg
   { label: 'Capture', icon: Camera, tone: 'green', target: ['Capture'] },
   { label: 'New document', icon: PenLine, tone: 'violet', target: ['Editor'] },
   { label: 'Attendance', icon: UserCheck, tone: 'blue', target: ['Attendance'] },
+  { label: 'Care log', icon: Apple, tone: 'amber', target: ['CareLog'] },
 ];
 
 export function QuickActions(): ReactElement {

@@ -9,6 +9,7 @@ import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import Sun from 'lucide-react-native/icons/sun';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Undo from 'lucide-react-native/icons/undo-2';
 import type { Tone } from '../../ui/tokens';
@@ -24,6 +25,7 @@ interface KindDetails {
 export const KIND_DETAILS: Record<NotificationKind, KindDetails> = {
   message: { label: 'Messages', icon: MessageCircle, tone: 'green', roles: ROLES },
   document: { label: 'New stories and updates', icon: BookOpen, tone: 'violet', roles: PARENT_ROLES },
+  daily_report: { label: 'Daily reports', icon: Sun, tone: 'amber', roles: PARENT_ROLES },
   comment: { label: 'Comments', icon: MessageSquareText, tone: 'blue', roles: ROLES },
   form: { label: 'New forms', icon: ClipboardList, tone: 'amber', roles: PARENT_ROLES },
   reminder: { label: 'Form reminders', icon: AlarmClock, tone: 'amber', roles: PARENT_ROLES },

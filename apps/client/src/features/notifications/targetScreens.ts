@@ -4,6 +4,7 @@ import type { ScreenTarget } from '../../navigation/screenParams';
 /** The screen that a notification opens. */
 export const TARGET_SCREENS: Record<NotificationTargetType, (targetId: string) => ScreenTarget> = {
   conversation: (conversationId) => ['Conversation', { conversationId }],
+  daily_report: (attendanceId) => ['DailyReportLink', { attendanceId }],
   document: (docId) => ['Document', { docId }],
   form: (formId) => ['Form', { formId }],
   notice: (noticeId) => ['Notice', { noticeId }],

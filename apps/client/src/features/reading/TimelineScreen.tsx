@@ -17,7 +17,7 @@ import { SearchField, useDebouncedValue } from '../../ui/SearchField';
 import { CardsSkeleton } from '../../ui/Skeleton';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { WardDayCards } from '../attendance/WardDayCards';
+import { WardDayCards } from '../care/WardDayCards';
 import { NoticeCard } from '../notices/NoticeRow';
 import { NotificationBell } from '../notifications/NotificationBell';
 import { getServiceName } from '../rooms/serviceDetails';

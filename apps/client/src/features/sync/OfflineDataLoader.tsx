@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { usePagedRouteQuery, useRouteQuery } from '../../api/useRouteQuery';
 import { useProfile } from '../../app/contexts';
 import { AttendanceLoader } from '../attendance/AttendanceLoader';
+import { CareLoader } from '../care/CareLoader';
 import { useRoomSelection } from '../rooms/useRoomSelection';
 
 const MAX_OFFLINE_ROOM_COUNT = 8;
@@ -31,7 +32,10 @@ export function OfflineDataLoader(): ReactElement {
         <RoomDataLoader key={roomId} roomId={roomId} />
       ))}
       {[...new Set([...roomIds, ...selectedRooms.map((room) => room.id)])].map((roomId) => (
-        <AttendanceLoader key={roomId} roomId={roomId} />
+        <Fragment key={roomId}>
+          <AttendanceLoader roomId={roomId} />
+          <CareLoader roomId={roomId} />
+        </Fragment>
       ))}
     </>
   );

@@ -1,6 +1,5 @@
 import { getCalendarDate } from '@childcare/core/dates/calendarDate.ts';
 import { sql } from 'kysely';
-import { requireUnrestrictedGuardian } from '../../access/attendance.ts';
 import { isAnyOf } from '../../access/predicate.ts';
 import { requireRoom } from '../../access/rooms.ts';
 import type { Database } from '../../database/database.ts';
@@ -52,19 +51,4 @@ export const listRoomGuardians: Handler<'listRoomGuardians'> = async (context, {
     .orderBy('appUser.name')
     .execute();
   return { guardians };
-};
-
-export const getWardAttendance: Handler<'getWardAttendance'> = async (context, { childId, date }) => {
-  await requireUnrestrictedGuardian(context, childId);
-  const row = await context.database
-    .selectFrom('attendance')
-    .select(['absent', 'visits'])
-    .where('childId', '=', childId)
-    .where('date', '=', date)
-    .executeTakeFirst();
-  const visits = (row?.visits ?? []).map(({ arrival, departure }) => ({
-    signInAt: arrival.occurredAt,
-    signOutAt: departure?.occurredAt ?? null,
-  }));
-  return { absent: row?.absent ?? false, visits };
 };

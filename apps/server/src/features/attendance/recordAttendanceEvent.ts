@@ -8,6 +8,7 @@ import type { Database } from '../../database/database.ts';
 import { InvalidInputError } from '../../http/errors.ts';
 import type { ActorContext, Handler } from '../../http/handler.ts';
 import { publishEvent } from '../../realtime/publishEvent.ts';
+import { scheduleDailyReport } from '../care/sendDailyReport.ts';
 import { listEvents, type ChildDay } from './listEvents.ts';
 
 /** Serialises the writes of one child, so that each recomputation reads every earlier event. */
@@ -69,6 +70,7 @@ export const recordAttendanceEvent: Handler<'recordAttendanceEvent'> = async (co
     .onConflict((conflict) => conflict.doNothing())
     .execute();
   await updateAttendanceRow(context, event, roomId);
+  await scheduleDailyReport(context, { childId: event.childId, date: event.date });
   await publishChange(database, event.childId, roomId);
   return {};
 };

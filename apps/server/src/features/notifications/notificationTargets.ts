@@ -1,6 +1,7 @@
 import { NOTIFICATION_TARGET_TYPES, type NotificationTargetType } from '@childcare/core/notifications/notification.ts';
 import { sql, type RawBuilder } from 'kysely';
 import type { Viewer } from '../../access/actor.ts';
+import { isUnrestrictedWard } from '../../access/care.ts';
 import { isConversationVisible } from '../../access/conversations.ts';
 import { isDocumentVisible } from '../../access/documents.ts';
 import { isAssignmentVisible } from '../../access/forms.ts';
@@ -33,6 +34,12 @@ export const NOTIFICATION_TARGETS: Record<NotificationTargetType, TargetDefiniti
     selectSubject: (viewer) => sql`
       select 'About ' || ${childName} from conversation join child on child.id = conversation.child_id
       where conversation.id = notification.target_id and ${isConversationVisible(viewer)}`,
+  },
+  daily_report: {
+    getPath: (attendanceId) => `daily-reports/${attendanceId}`,
+    selectSubject: (viewer) => sql`
+      select 'About ' || ${childName} from attendance join child on child.id = attendance.child_id
+      where attendance.id = notification.target_id and ${isUnrestrictedWard(viewer)}`,
   },
   document: {
     getPath: (docId) => `documents/${docId}`,

@@ -1,6 +1,5 @@
 import { idField, timestampField } from '@childcare/core/api/fields.ts';
 import type { RouteInput, RouteOutput } from '@childcare/core/api/routes.ts';
-import { createExcerpt } from '@childcare/core/reading/createExcerpt.ts';
 import type { TimelineEntry } from '@childcare/core/reading/timelineEntry.ts';
 import { sql, type NotNull, type SqlBool } from 'kysely';
 import { object } from 'yup';
@@ -9,13 +8,12 @@ import { isDocumentVisible } from '../../access/documents.ts';
 import { selectFamilyCandidates } from '../../access/familyProjection.ts';
 import { createPage, decodeCursor, PAGE_SIZE } from '../../database/paging.ts';
 import type { ActorContext } from '../../http/handler.ts';
-import { mapMediaView } from '../media/mapMediaView.ts';
 import { listTimelineNotices } from '../notices/readNotices.ts';
-import { mapDocumentSummary, selectDocumentSummaries } from './documentSummary.ts';
-import { getReadableContent, uploadedMedia } from './readableContent.ts';
+import { selectDocumentSummaries } from './documentSummary.ts';
+import { mapTimelineItem } from './mapTimelineItem.ts';
+import { uploadedMedia } from './readableContent.ts';
 import { matchesSearch } from './search.ts';
 
-const MAX_CARD_MEDIA_COUNT = 3;
 const sortKeySchema = object({ publishedAt: timestampField(), id: idField() });
 
 /** The same order as in SQL: ISO instants and UUIDs both sort as text. */
@@ -55,19 +53,7 @@ export async function listTimeline(
     .$narrowType<{ publishedAt: NotNull }>()
     .execute();
 
-  const documents = rows.map((row): TimelineEntry => {
-    const { title, body, media } = getReadableContent(actor, row);
-    const visualMedia = media.filter((item) => item.kind !== 'file');
-    return {
-      ...mapDocumentSummary(row),
-      kind: 'document',
-      title,
-      excerpt: createExcerpt(body),
-      media: visualMedia.slice(0, MAX_CARD_MEDIA_COUNT).map((item) => mapMediaView(context, item)),
-      mediaCount: visualMedia.length,
-      publishedAt: row.publishedAt.toISOString(),
-    };
-  });
+  const documents = rows.map((row): TimelineEntry => ({ ...mapTimelineItem(context, actor, row), kind: 'document' }));
   const notices = await listTimelineNotices(context, { childIds, search, before: sortKey });
   const entries = [...documents, ...notices.map((notice): TimelineEntry => ({ ...notice, kind: 'notice' }))];
   return createPage(entries.toSorted(compareNewestFirst), ({ publishedAt, id }) => ({ publishedAt, id }));

@@ -12,7 +12,7 @@ import { MEDIA_VIEW_COLUMNS, type MediaViewRow } from '../media/mapMediaView.ts'
 
 type TaggedMediaRow = MediaViewRow & TaggedMedia;
 
-interface StoredContent extends DocumentContent<TaggedMediaRow> {
+export interface StoredContent extends DocumentContent<TaggedMediaRow> {
   candidates: NameCandidate[];
 }
 
