@@ -9,6 +9,7 @@ import { seedHomePosts } from './seedHomePosts.ts';
 import { seedMessages } from './seedMessages.ts';
 import { seedNotices } from './seedNotices.ts';
 import { seedPeople } from './seedPeople.ts';
+import { seedPlanning } from './seedPlanning.ts';
 import { seedServiceDevices } from './seedServiceDevices.ts';
 
 /** Creates a centre and a family day care with six weeks of history, dated relative to today. */
@@ -20,6 +21,7 @@ export async function seedDemo(options: ServerOptions): Promise<void> {
     await seedAttendance(demo);
     await seedCare(demo);
     await seedDocuments(demo);
+    await seedPlanning(demo);
     await seedEngagement(demo);
     await seedForms(demo);
     await seedHomePosts(demo);

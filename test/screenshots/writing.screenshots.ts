@@ -81,7 +81,7 @@ defineScreenshots({
   editor: createEditorScenario('EYLF-2.4'),
   'editor-templates': createEditorScenario('Anecdotal record', (page) => clickButton(page, /^Template/)),
   'editor-children': createEditorScenario('No photo consent', (page) => clickButton(page, 'Tag children')),
-  'editor-outcomes': createEditorScenario('In this document', (page) => clickButton(page, /^(Outcomes|Edit outcomes)/)),
+  'editor-outcomes': createEditorScenario(/^Chosen$/, (page) => clickButton(page, /^(Outcomes|Edit outcomes)/)),
   'editor-links': createEditorScenario('Wei Chen', (page) => clickButton(page, /^Links/)),
   'editor-publish': createEditorScenario('a friend', (page) => clickButton(page, /^Publish$/)),
   'editor-exempt-phrase': createEditorScenario('Phrase to keep', async (page) => {

@@ -11,6 +11,7 @@ import { notificationScreens } from './notifications/screens';
 import { organisationScreens } from './organisation/screens';
 import { parentInputScreens } from './parentInput/screens';
 import { peopleScreens } from './people/screens';
+import { planningScreens } from './planning/screens';
 import { readingScreens } from './reading/screens';
 import { reportScreens } from './reports/screens';
 import { settingsScreens } from './settings/screens';
@@ -32,6 +33,7 @@ export const screens = {
   ...organisationScreens,
   ...parentInputScreens,
   ...peopleScreens,
+  ...planningScreens,
   ...readingScreens,
   ...reportScreens,
   ...settingsScreens,

@@ -7,6 +7,7 @@ import { submitAnswersWrite } from './forms/formStorage';
 import { uploadWrites } from './media/mediaUploads';
 import { sendMessageWrite } from './messages/sendMessageWrite';
 import { homePostWrite } from './parentInput/homePostWrite';
+import { followUpWrites } from './planning/followUpWrites';
 
 /** Every write that can be queued. The outbox finds a stored entry's definition here by its route. */
 export const writeDefinitions: WriteDefinition[] = [
@@ -15,6 +16,7 @@ export const writeDefinitions: WriteDefinition[] = [
   ...documentWrites,
   ...engagementWrites,
   homePostWrite,
+  ...followUpWrites,
   submitAnswersWrite,
   sendMessageWrite,
   ...uploadWrites,

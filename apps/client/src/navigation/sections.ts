@@ -1,6 +1,7 @@
 import { ROLES, STAFF_ROLES, type Role } from '@childcare/core/api/route.ts';
 import type { LucideIcon } from 'lucide-react-native';
 import Apple from 'lucide-react-native/icons/apple';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Camera from 'lucide-react-native/icons/camera';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
@@ -46,6 +47,7 @@ const SECTIONS: NavigationSection[] = [
     roles: STAFF_ROLES,
     layouts: ALL_LAYOUTS,
   },
+  { screenName: 'Program', label: 'Program', icon: CalendarDays, roles: STAFF_ROLES, layouts: ['computer'] },
   {
     screenName: 'Attendance',
     label: 'Attendance',

@@ -15,6 +15,8 @@ const LIGHT_COLORS = {
   text: '#1A2723',
   textSecondary: '#56645F',
   primary: '#12664F',
+  /** Between the green tint and `primary`, behind `text`. */
+  primaryMuted: '#A4D8C1',
   onPrimary: '#FFFFFF',
   like: '#D02F51',
   error: '#B3261E',
@@ -51,6 +53,7 @@ export const DARK_THEME: Theme = {
     text: '#EDF2EF',
     textSecondary: '#A2B1AB',
     primary: '#6FD3AE',
+    primaryMuted: '#28634E',
     onPrimary: '#06281D',
     like: '#FF7D98',
     error: '#FFA49C',

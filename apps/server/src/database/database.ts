@@ -10,6 +10,7 @@ import type { NoticeTables } from './tables/notices.ts';
 import type { NotificationTables } from './tables/notifications.ts';
 import type { OwnershipTables } from './tables/ownership.ts';
 import type { PeopleTables } from './tables/people.ts';
+import type { PlanningTables } from './tables/planning.ts';
 import type { ReadingTables } from './tables/reading.ts';
 
 // prettier-ignore
@@ -24,6 +25,7 @@ export interface Tables extends
   NotificationTables,
   OwnershipTables,
   PeopleTables,
+  PlanningTables,
   ReadingTables {}
 
 /** The connection pool, or a transaction on it. */

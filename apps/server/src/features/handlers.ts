@@ -16,6 +16,7 @@ import { ownershipHandlers } from './ownership/handlers.ts';
 import { parentInputHandlers } from './parentInput/handlers.ts';
 import { pdfHandlers } from './pdf/handlers.ts';
 import { peopleHandlers } from './people/handlers.ts';
+import { planningHandlers } from './planning/handlers.ts';
 import { privacyHandlers } from './privacy/handlers.ts';
 import { readingHandlers } from './reading/handlers.ts';
 import { reportHandlers } from './reports/handlers.ts';
@@ -42,6 +43,7 @@ export const handlers: Handlers<Routes> = {
   ...parentInputHandlers,
   ...pdfHandlers,
   ...peopleHandlers,
+  ...planningHandlers,
   ...privacyHandlers,
   ...readingHandlers,
   ...reportHandlers,

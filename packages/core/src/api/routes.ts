@@ -15,6 +15,7 @@ import { ownershipRoutes } from '../ownership/routes.ts';
 import { parentInputRoutes } from '../parentInput/routes.ts';
 import { pdfRoutes } from '../pdf/routes.ts';
 import { peopleRoutes } from '../people/routes.ts';
+import { planningRoutes } from '../planning/routes.ts';
 import { privacyRoutes } from '../privacy/routes.ts';
 import { readingRoutes } from '../reading/routes.ts';
 import { reportRoutes } from '../reports/routes.ts';
@@ -42,6 +43,7 @@ export const routes = {
   ...parentInputRoutes,
   ...pdfRoutes,
   ...peopleRoutes,
+  ...planningRoutes,
   ...privacyRoutes,
   ...readingRoutes,
   ...reportRoutes,

@@ -6,10 +6,18 @@ const MIN_SCALE_COUNT = 3;
 
 export type CoverageLevel = 'none' | 'low' | 'medium' | 'high';
 
+function findOutcomeNumber({ code }: ReportOutcome): string | undefined {
+  return /^(?:EYLF|MTOP)-([1-5])$/.exec(code)?.[1];
+}
+
+/** "Identity" for EYLF-1, otherwise the outcome's title. */
+export function getOutcomeName(outcome: ReportOutcome): string {
+  return OUTCOME_SHORT_NAMES[Number(findOutcomeNumber(outcome)) - 1] ?? outcome.title;
+}
+
 /** "1 Identity" for EYLF-1, otherwise the outcome's title. */
-export function getOutcomeLabel({ code, title }: ReportOutcome): string {
-  const outcomeNumber = /^(?:EYLF|MTOP)-([1-5])$/.exec(code)?.[1];
-  return outcomeNumber ? `${outcomeNumber} ${OUTCOME_SHORT_NAMES[Number(outcomeNumber) - 1]}` : title;
+export function getOutcomeLabel(outcome: ReportOutcome): string {
+  return [findOutcomeNumber(outcome), getOutcomeName(outcome)].filter(Boolean).join(' ');
 }
 
 /** Returns a function that shades a count relative to the largest count of `children`. There is no target. */

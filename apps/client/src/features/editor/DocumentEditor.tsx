@@ -11,6 +11,8 @@ import { useDocumentActions } from '../documents/useDocumentActions';
 import type { WorkingDocument } from '../documents/workingDocument';
 import { OutcomesCard, OutcomesRow } from '../frameworks/OutcomesField';
 import { MediaSection } from '../media/MediaSection';
+import { FollowsOnFromRow } from '../planning/FollowsOnFromRow';
+import { useDocumentFollowUps } from '../planning/useFollowUps';
 import { FormatToolbar } from '../richText/FormatToolbar';
 import type { RichTextEditorHandle, SelectionState } from '../richText/richTextEditorProps';
 import { BodyField } from './BodyField';
@@ -42,6 +44,7 @@ export function DocumentEditor({ storedDocument }: Props): ReactElement {
   const commands = useEditorCommands(editor);
   const { document, errors, session } = editor;
   const { content } = document;
+  const recordedFollowUp = useDocumentFollowUps(document.id, document.version > 0).recorded;
   const knownChildren = useKnownChildren(document);
   const isEditable = useDocumentActions(document).includes('edit');
   const [selection, setSelection] = useState<SelectionState>();
@@ -64,6 +67,7 @@ export function DocumentEditor({ storedDocument }: Props): ReactElement {
     <RowGroup>
       {!isWide && <OutcomesRow {...fieldProps} />}
       <LinksRow {...fieldProps} storedLinks={document.links} />
+      {recordedFollowUp && <FollowsOnFromRow followUp={recordedFollowUp} />}
       <DateRow {...fieldProps} />
       <RoomRow {...fieldProps} />
       <StaffNotesRow {...fieldProps} error={errors.staffNotes} />

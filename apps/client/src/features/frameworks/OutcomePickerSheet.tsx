@@ -13,9 +13,14 @@ import { SearchField } from '../../ui/SearchField';
 import { Section } from '../../ui/Section';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
-import { toggleId, type ContentFieldProps } from '../editor/contentFieldProps';
+import { toggleId } from '../editor/contentFieldProps';
 
 const INDENT_WIDTH = 20;
+
+export interface OutcomesFieldProps {
+  content: { outcomeIds: string[] };
+  onChange(changes: { outcomeIds: string[] }): void;
+}
 
 interface OutcomeGroup {
   title: string;
@@ -46,7 +51,7 @@ function listGroups(
   const selectableIds = new Set(frameworks.flatMap(listSelectableOutcomes).map(({ id }) => id));
   const recentIds = recentOutcomeIds.filter((id) => selectableIds.has(id) && !chosenIds.includes(id));
   return [
-    { title: 'In this document', outcomes: allOutcomes.filter(({ id }) => chosenIds.includes(id)) },
+    { title: 'Chosen', outcomes: allOutcomes.filter(({ id }) => chosenIds.includes(id)) },
     { title: 'Recent', outcomes: allOutcomes.filter(({ id }) => recentIds.includes(id)) },
     ...frameworks
       .filter(({ id }) => id === frameworkId)
@@ -58,7 +63,7 @@ export function OutcomePickerSheet({
   content: { outcomeIds },
   onChange,
   onClose,
-}: ContentFieldProps & { onClose(): void }): ReactElement {
+}: OutcomesFieldProps & { onClose(): void }): ReactElement {
   const query = useRouteQuery('listFrameworks', {});
   const frameworks = query.data?.frameworks.filter((framework) => !framework.archived) ?? [];
   const [chosenFrameworkId, setChosenFrameworkId] = useState<string>();

@@ -9,17 +9,16 @@ import { ListRow } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
 import { Column } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import type { ContentFieldProps } from '../editor/contentFieldProps';
-import { OutcomePickerSheet } from './OutcomePickerSheet';
+import { OutcomePickerSheet, type OutcomesFieldProps } from './OutcomePickerSheet';
 
 const EMPTY_TEXT = 'Link learning to a framework';
 
-function useChosenOutcomes(outcomeIds: string[]): Outcome[] {
+export function useChosenOutcomes(outcomeIds: string[]): Outcome[] {
   const frameworks = useRouteQuery('listFrameworks', {}).data?.frameworks ?? [];
   return frameworks.flatMap((framework) => framework.outcomes).filter(({ id }) => outcomeIds.includes(id));
 }
 
-export function OutcomesRow(props: ContentFieldProps): ReactElement {
+export function OutcomesRow(props: OutcomesFieldProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const codes = useChosenOutcomes(props.content.outcomeIds).map(({ code }) => code);
   return (
@@ -35,7 +34,7 @@ export function OutcomesRow(props: ContentFieldProps): ReactElement {
   );
 }
 
-export function OutcomesCard(props: ContentFieldProps): ReactElement {
+export function OutcomesCard(props: OutcomesFieldProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const outcomes = useChosenOutcomes(props.content.outcomeIds);
   const label = outcomes.length > 0 ? 'Edit' : 'Add';

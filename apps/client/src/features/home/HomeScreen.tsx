@@ -13,6 +13,7 @@ import { ReviewQueueRow } from '../documents/ReviewQueueRow';
 import { useReviewQueue } from '../documents/useReviewQueue';
 import { UnreadMessagesRow } from '../messages/UnreadMessagesRow';
 import { NotificationBell } from '../notifications/NotificationBell';
+import { CloserLookCard } from '../planning/CloserLookCard';
 import { RoomPicker } from '../rooms/RoomPicker';
 import { getServiceName, getTimeZone } from '../rooms/serviceDetails';
 import { useRoomSelection } from '../rooms/useRoomSelection';
@@ -69,6 +70,7 @@ export function HomeScreen(): ReactElement {
         <UnreadMessagesRow />
         {hasDocumentsToReview && <ReviewQueueRow />}
       </RowGroup>
+      <CloserLookCard />
       {role === 'admin' && <DeviceRequestsBanner />}
     </Screen>
   );

@@ -19,6 +19,7 @@ import { DownloadMediaButton } from '../media/DownloadMediaButton';
 import { MediaCarousel } from '../media/MediaCarousel';
 import { DeleteHomePostButton } from '../parentInput/DeleteHomePostButton';
 import { ExportPdfButton } from '../pdf/ExportPdfButton';
+import { PlanningSection } from '../planning/PlanningSection';
 import { DocumentArticle } from './DocumentArticle';
 import { StaffDetailsCard } from './StaffDetailsCard';
 
@@ -103,6 +104,7 @@ export function DocumentScreen({ docId }: { docId: string }): ReactElement {
               {loadedDocument.staffDetails && (
                 <StaffDetailsCard document={loadedDocument} details={loadedDocument.staffDetails} />
               )}
+              {loadedDocument.staffDetails && <PlanningSection document={loadedDocument} />}
               {loadedDocument.publishedAt !== null && (
                 <EngagementSection document={loadedDocument} onReply={acceptsComments ? setReplyTarget : undefined} />
               )}

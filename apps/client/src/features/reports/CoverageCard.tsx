@@ -1,5 +1,5 @@
 import { getFullName } from '@childcare/core/people/child.ts';
-import { createCoverageScale, getOutcomeLabel } from '@childcare/core/reports/coverage.ts';
+import { createCoverageScale, getOutcomeLabel, getOutcomeName } from '@childcare/core/reports/coverage.ts';
 import type { ChildCoverage, Report } from '@childcare/core/reports/report.ts';
 import { formatCount } from '@childcare/core/text/formatCount.ts';
 import type { ReactElement } from 'react';
@@ -69,7 +69,7 @@ function CoverageGrid({ report: { outcomes, children }, onOpenCell }: Omit<Props
         <CoverageCell
           key={outcome.id}
           description={`${getFullName(child)}, ${getOutcomeLabel(outcome)}`}
-          caption={isTable ? undefined : getOutcomeLabel(outcome)}
+          caption={isTable ? undefined : getOutcomeName(outcome)}
           documentCount={documentCount}
           level={getLevel(documentCount)}
           style={isTable ? styles.flexible : styles.wrappedCell}
@@ -126,7 +126,7 @@ export function CoverageCard({ report, onChangeFramework, onOpenCell }: Props): 
     .filter(({ archived }) => !archived)
     .map(({ id, code, name }) => ({ value: id, label: code, description: name }));
   return (
-    <Card>
+    <Card style={{ gap: 16 }}>
       <Row wraps>
         <Column style={styles.heading}>
           <Text variant="heading" role="heading" aria-level={2}>

@@ -6,9 +6,6 @@ import { useTheme } from '../../ui/theme';
 import { MIN_TARGET_SIZE } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 
-/** The alpha channel that puts the primary colour midway between its tint and itself. */
-const MEDIUM_ALPHA = '59';
-
 interface Props {
   /** Names the child and the outcome for screen readers. */
   description: string;
@@ -25,7 +22,7 @@ export function CoverageCell({ description, caption, documentCount, level, style
   const { backgroundColor, color } = {
     none: { backgroundColor: colors.surface, color: tones.amber.foreground },
     low: { backgroundColor: tones.green.tint, color: colors.text },
-    medium: { backgroundColor: colors.primary + MEDIUM_ALPHA, color: colors.text },
+    medium: { backgroundColor: colors.primaryMuted, color: colors.text },
     high: { backgroundColor: colors.primary, color: colors.onPrimary },
   }[level];
   const isEmpty = level === 'none';

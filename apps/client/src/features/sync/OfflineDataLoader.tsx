@@ -1,9 +1,11 @@
+import { getWeekStart } from '@childcare/core/planning/followUp.ts';
 import { Fragment, type ReactElement } from 'react';
 import { usePagedRouteQuery, useRouteQuery } from '../../api/useRouteQuery';
 import { useProfile } from '../../app/contexts';
 import { AttendanceLoader } from '../attendance/AttendanceLoader';
 import { CareLoader } from '../care/CareLoader';
 import { useRoomSelection } from '../rooms/useRoomSelection';
+import { useToday } from '../rooms/useToday';
 
 const MAX_OFFLINE_ROOM_COUNT = 8;
 
@@ -11,6 +13,7 @@ function RoomDataLoader({ roomId }: { roomId: string }): null {
   useRouteQuery('listRoomChildren', { roomId });
   useRouteQuery('listNameCandidates', { roomId });
   useRouteQuery('listSiblingGroups', { roomId });
+  useRouteQuery('getProgram', { roomId, date: getWeekStart(useToday(roomId)) });
   return null;
 }
 

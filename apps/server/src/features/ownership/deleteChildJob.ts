@@ -3,6 +3,7 @@ import { isAnyOf } from '../../access/predicate.ts';
 import type { Context } from '../../context.ts';
 import type { Job } from '../../jobs/jobQueue.ts';
 import { deleteRemovedMediaFilesJob } from '../media/deleteRemovedMediaFiles.ts';
+import { eraseFollowUpNames } from '../planning/programRedaction.ts';
 import { indexDocument } from '../privacy/indexDocument.ts';
 import { listServiceChildNames } from '../privacy/listServiceChildNames.ts';
 import { eraseChildName } from './eraseChildName.ts';
@@ -66,6 +67,7 @@ async function deleteChild(context: Context, childId: string): Promise<void> {
     }
   }
 
+  await eraseFollowUpNames(database, childId, serviceChildren);
   await database.deleteFrom('childMention').where('childId', '=', childId).execute();
   await database.deleteFrom('child').where('id', '=', childId).execute();
   const remainingDocuments = await database

@@ -13,6 +13,7 @@ import { createTwoFamilies, updateRow } from '@childcare/test-support/factories/
 import { readPdf } from '@childcare/test-support/readPdf.ts';
 import { setUpTestServer } from '@childcare/test-support/setUpTestServer.ts';
 import { beforeEach, expect, test } from '@jest/globals';
+import { randomUUID } from 'node:crypto';
 
 const date = '2027-04-04';
 const server = setUpTestServer();
@@ -75,6 +76,20 @@ test('prints the register, with a visit that has no sign-out', async () => {
   expect(await readPdfText('exportRegisterPdf')).toMatch(
     /Sunday 4 April Mia Walker 1:30 am Delivered by Sam Walker Priya Nair 11:45 am.*11:30 pm Priya Nair Not signed out Noah Chen Absent: Sick Priya Nair/,
   );
+});
+
+test('refuses a register PDF of more than 3,000 lines', async () => {
+  const { ownChild, educator } = fixture;
+  const dayStart = Date.parse(getSydneyTimestamp('13:00', date));
+  const events = Array.from({ length: 6000 }, (_, index) => {
+    const time = new Date(dayStart + index * 1000);
+    const times = { date, writtenAt: time, receivedAt: time, occurredAt: time };
+    const type = index % 2 === 0 ? 'sign_in' : 'sign_out';
+    return { ...times, id: randomUUID(), orgId: ownChild.orgId, childId: ownChild.id, type, recordedBy: educator.id };
+  });
+  await server.database.insertInto('attendanceEvent').values(events).execute();
+
+  await expect(requestExport('exportRegisterPdf')).rejects.toMatchObject({ code: 'register_too_long' });
 });
 
 test('leaves an archived child out of the register', async () => {

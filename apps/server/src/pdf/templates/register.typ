@@ -32,7 +32,7 @@
 
 #if data.days.len() == 0 [No attendance was recorded on these dates.] else {
   table(
-    columns: (1.1fr, 1.2fr, 1fr, 1.2fr, 1fr),
+    columns: (1.05fr, 1.45fr, 0.95fr, 1.45fr, 0.95fr),
     stroke: (_, _) => (bottom: 0.5pt + colors.border),
     inset: (x: 5pt, y: 6pt),
     table.header(..(if data.listsChildren [Child] else [Room], [Signed in], [Recorded by], [Signed out], [Recorded by]).map(caption-text)),
