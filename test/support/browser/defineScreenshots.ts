@@ -9,6 +9,16 @@ const VIEWPORTS = {
   computer: { width: 1440, height: 900 },
 };
 
+const NETWORK_IDLE_MS = 700;
+
+/** Images are fetched by script, so the page's own load state does not cover them. */
+function watchRequests(page) {
+  let lastActivityAt = 0;
+  const recordActivity = (request) => request.method() === 'GET' && (lastActivityAt = Date.now());
+  page.on('request', recordActivity).on('requestfinished', recordActivity);
+  return () => Date.now() - lastActivityAt > NETWORK_IDLE_MS;
+}
+
 /**
  * Saves `<name>.<viewport>.<light|dark>.png` for each scenario. A scenario is
  * `async ({ page, server, signIn }) => {}`, and ends by waiting for what the picture must show.
@@ -23,7 +33,9 @@ export function defineScreenshots(scenarios) {
       });
       for (const [name, openScenario] of Object.entries(scenarios)) {
         test(name, async ({ page, server }) => {
+          const isNetworkIdle = watchRequests(page);
           await openScenario({ page, server, signIn: (user) => signIn(page, user) });
+          await expect.poll(isNetworkIdle).toBe(true);
           await expect
             .poll(() =>
               page.evaluate(() => [...document.images].every((image) => image.complete || image.loading === 'lazy')),

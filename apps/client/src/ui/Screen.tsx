@@ -69,19 +69,19 @@ export function Screen(props: Props): ReactElement {
   return (
     <View style={{ flex: 1, backgroundColor, paddingTop: hasStackHeader ? 0 : topPadding }}>
       {isTopLevel && !hasOwnHeader && (
-        <Row style={[styles.largeHeader, contentStyle]}>
-          <Column fills>
-            {eyebrow ? (
-              <Text variant="caption" color="textSecondary" numberOfLines={1}>
-                {eyebrow}
-              </Text>
-            ) : null}
-            <Text variant="display" role="heading">
+        <View style={[styles.largeHeader, contentStyle]}>
+          {eyebrow ? (
+            <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.eyebrow}>
+              {eyebrow}
+            </Text>
+          ) : null}
+          <Row style={styles.titleRow}>
+            <Text variant="display" role="heading" style={{ flex: 1 }}>
               {title}
             </Text>
-          </Column>
-          {actions}
-        </Row>
+            {actions}
+          </Row>
+        </View>
       )}
       <View style={contentStyle}>{banner}</View>
       {isScrollable ? (
@@ -111,7 +111,9 @@ export function Screen(props: Props): ReactElement {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  largeHeader: { minHeight: 56, paddingBottom: 8 },
+  largeHeader: { paddingBottom: 8 },
+  eyebrow: { marginBottom: -4 },
+  titleRow: { minHeight: 48 },
   content: { flexGrow: 1, gap: 16, paddingTop: 4 },
   footer: { paddingTop: 12, gap: 8, borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
 }));
