@@ -5,6 +5,7 @@ import { careScreens } from './care/screens';
 import { documentScreens } from './documents/screens';
 import { formScreens } from './forms/screens';
 import { homeScreens } from './home/screens';
+import { journalScreens } from './journal/screens';
 import { messageScreens } from './messages/screens';
 import { noticeScreens } from './notices/screens';
 import { notificationScreens } from './notifications/screens';
@@ -27,6 +28,7 @@ export const screens = {
   ...documentScreens,
   ...formScreens,
   ...homeScreens,
+  ...journalScreens,
   ...messageScreens,
   ...noticeScreens,
   ...notificationScreens,

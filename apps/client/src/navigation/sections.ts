@@ -1,6 +1,7 @@
 import { ROLES, STAFF_ROLES, type Role } from '@childcare/core/api/route.ts';
 import type { LucideIcon } from 'lucide-react-native';
 import Apple from 'lucide-react-native/icons/apple';
+import BookHeart from 'lucide-react-native/icons/book-heart';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Camera from 'lucide-react-native/icons/camera';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
@@ -38,6 +39,7 @@ const ALL_LAYOUTS = ['phone', 'tablet', 'computer'] as const;
 const SECTIONS: NavigationSection[] = [
   { screenName: 'Home', label: 'Home', icon: House, roles: STAFF_ROLES, layouts: ALL_LAYOUTS },
   { screenName: 'Timeline', label: 'Home', icon: House, roles: ['parent'], layouts: ALL_LAYOUTS },
+  { screenName: 'Journal', label: 'Journal', icon: BookHeart, roles: ['parent'], layouts: ALL_LAYOUTS },
   { screenName: 'Forms', label: 'Forms', icon: ClipboardList, roles: ['parent'], layouts: ALL_LAYOUTS },
   {
     screenName: 'Documentation',

@@ -7,6 +7,7 @@ import { documentHandlers } from './documents/handlers.ts';
 import { engagementHandlers } from './engagement/handlers.ts';
 import { formHandlers } from './forms/handlers.ts';
 import { frameworkHandlers } from './frameworks/handlers.ts';
+import { journalHandlers } from './journal/handlers.ts';
 import { mediaHandlers } from './media/handlers.ts';
 import { messageHandlers } from './messages/handlers.ts';
 import { noticeHandlers } from './notices/handlers.ts';
@@ -34,6 +35,7 @@ export const handlers: Handlers<Routes> = {
   ...engagementHandlers,
   ...formHandlers,
   ...frameworkHandlers,
+  ...journalHandlers,
   ...mediaHandlers,
   ...messageHandlers,
   ...noticeHandlers,

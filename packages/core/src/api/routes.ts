@@ -6,6 +6,7 @@ import { documentRoutes } from '../documents/routes.ts';
 import { engagementRoutes } from '../engagement/routes.ts';
 import { formRoutes } from '../forms/routes.ts';
 import { frameworkRoutes } from '../frameworks/routes.ts';
+import { journalRoutes } from '../journal/routes.ts';
 import { mediaRoutes } from '../media/routes.ts';
 import { messageRoutes } from '../messages/routes.ts';
 import { noticeRoutes } from '../notices/routes.ts';
@@ -34,6 +35,7 @@ export const routes = {
   ...engagementRoutes,
   ...formRoutes,
   ...frameworkRoutes,
+  ...journalRoutes,
   ...mediaRoutes,
   ...messageRoutes,
   ...noticeRoutes,

@@ -17,7 +17,15 @@ function createUploadWrite(routeName: UploadRouteName): WriteDefinition<UploadRo
   return {
     routeName,
     getEntityKey: ({ mediaId }) => getMediaEntityKey(mediaId),
-    invalidates: ['getEditableDocument', 'getDocument', 'listDocuments', 'listOwnDrafts', 'listTimeline'],
+    invalidates: [
+      'getEditableDocument',
+      'getDocument',
+      'listDocuments',
+      'listOwnDrafts',
+      'listTimeline',
+      'listJournalStories',
+      'listJournalPhotos',
+    ],
     onAcknowledged: ({ mediaId }, _output, scope) => forgetLocalFile(mediaId, scope),
     onFailed: cancelDependentPublish,
     onDiscarded: ({ input }, scope) => forgetLocalFile(input.mediaId, scope),

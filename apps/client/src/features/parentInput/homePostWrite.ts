@@ -19,6 +19,6 @@ export const homePostDraftCollection: UserCollectionDefinition<HomePostDraft> = 
 export const homePostWrite: WriteDefinition<'createHomePost'> = {
   routeName: 'createHomePost',
   getEntityKey: ({ docId }) => getDocumentEntityKey(docId),
-  invalidates: ['listTimeline'],
+  invalidates: ['listTimeline', 'listJournalStories', 'listJournalPhotos'],
   onDiscarded: ({ input }, scope) => discardUploads(scope, input.mediaIds),
 };

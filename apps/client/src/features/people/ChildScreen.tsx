@@ -1,6 +1,7 @@
 import type { RouteOutput } from '@childcare/core/api/routes.ts';
 import { formatAge, formatDate } from '@childcare/core/dates/formatDate.ts';
 import { formatBookedWeekdays, getFullName, getShortName, PHOTO_CONSENT_LABELS } from '@childcare/core/people/child.ts';
+import BookHeart from 'lucide-react-native/icons/book-heart';
 import Cake from 'lucide-react-native/icons/cake';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Camera from 'lucide-react-native/icons/camera';
@@ -28,6 +29,7 @@ import { ProfileHeader } from './ProfileHeader';
 
 function ChildProfile({ child, guardians }: RouteOutput<'getChild'>): ReactElement {
   const profile = useProfile();
+  const navigator = useNavigator();
   const today = useToday(child.roomId);
   const setArchived = useRouteMutation('setChildArchived', { invalidates: PEOPLE_ROUTE_NAMES });
   const consentSource =
@@ -43,6 +45,15 @@ function ChildProfile({ child, guardians }: RouteOutput<'getChild'>): ReactEleme
         photoId={child.photoId}
       />
       {child.alertText !== '' && <Banner icon={TriangleAlert} tone="red" message={child.alertText} />}
+      <RowGroup>
+        <ListRow
+          title="Journal"
+          subtitle="Stories, photos, days and portfolio"
+          icon={BookHeart}
+          tone="green"
+          onPress={() => navigator.open('ChildJournal', { childId: child.id })}
+        />
+      </RowGroup>
       <RowGroup>
         <ListRow title={formatDate(child.birthDate)} subtitle="Date of birth" icon={Cake} tone="rose" />
         <ListRow

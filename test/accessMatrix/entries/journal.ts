@@ -1,0 +1,3 @@
+const OWN_CHILD = { caller: 'parent', createInput: ({ ownChild }) => ({ childId: ownChild.id }) };
+
+export default { listJournalStories: OWN_CHILD, listJournalPhotos: OWN_CHILD, listJournalDays: OWN_CHILD };
