@@ -24,6 +24,8 @@ const ERROR_MESSAGES: Record<string, string> = {
   network: 'Check your connection and try again.',
   not_archived: 'Archive this first.',
   not_found: 'This is no longer here.',
+  portfolio_empty: 'There are no stories between those dates.',
+  portfolio_outdated: 'A story or photo has changed since this was made. Make the portfolio again.',
   notice_scope_frozen: 'This notice is already posted. Withdraw it to post it to someone else.',
   notice_withdrawn: 'This notice has been withdrawn.',
   publish_check_failed: 'It needs a child, a title and some text.',

@@ -13,6 +13,7 @@ import { organisationScreens } from './organisation/screens';
 import { parentInputScreens } from './parentInput/screens';
 import { peopleScreens } from './people/screens';
 import { planningScreens } from './planning/screens';
+import { portfolioScreens } from './portfolio/screens';
 import { readingScreens } from './reading/screens';
 import { reportScreens } from './reports/screens';
 import { settingsScreens } from './settings/screens';
@@ -36,6 +37,7 @@ export const screens = {
   ...parentInputScreens,
   ...peopleScreens,
   ...planningScreens,
+  ...portfolioScreens,
   ...readingScreens,
   ...reportScreens,
   ...settingsScreens,

@@ -13,7 +13,7 @@ export interface Viewer {
   role: Role;
   /** An educator's assigned rooms. */
   roomIds: string[];
-  /** A parent's unarchived children. */
+  /** A parent's unarchived children. Only `requirePortfolioSubject` adds an archived one. */
   childIds: string[];
 }
 

@@ -16,7 +16,7 @@ export interface VisibleDocument {
 function isTaggedWith(childPredicate: Predicate): Predicate {
   return sql<SqlBool>`exists (
     select from document_child join child on child.id = document_child.child_id
-    where document_child.doc_id = document.id and not child.archived and ${childPredicate}
+    where document_child.doc_id = document.id and ${childPredicate}
   )`;
 }
 
@@ -28,7 +28,7 @@ function isOwnDocumentWithoutRoom(viewer: Viewer): Predicate {
 function isChildHistory(viewer: Viewer): Predicate {
   return sql<SqlBool>`(
     document.status = 'published' and (document.room_id is null or not ${isAnyOf('document.roomId', viewer.roomIds)})
-    and ${isTaggedWith(isAnyOf('child.roomId', viewer.roomIds))}
+    and ${isTaggedWith(sql<SqlBool>`not child.archived and ${isAnyOf('child.roomId', viewer.roomIds)}`)}
   )`;
 }
 

@@ -11,6 +11,7 @@ import type { NotificationTables } from './tables/notifications.ts';
 import type { OwnershipTables } from './tables/ownership.ts';
 import type { PeopleTables } from './tables/people.ts';
 import type { PlanningTables } from './tables/planning.ts';
+import type { PortfolioTables } from './tables/portfolios.ts';
 import type { ReadingTables } from './tables/reading.ts';
 
 // prettier-ignore
@@ -26,6 +27,7 @@ export interface Tables extends
   OwnershipTables,
   PeopleTables,
   PlanningTables,
+  PortfolioTables,
   ReadingTables {}
 
 /** The connection pool, or a transaction on it. */

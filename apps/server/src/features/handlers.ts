@@ -18,6 +18,7 @@ import { parentInputHandlers } from './parentInput/handlers.ts';
 import { pdfHandlers } from './pdf/handlers.ts';
 import { peopleHandlers } from './people/handlers.ts';
 import { planningHandlers } from './planning/handlers.ts';
+import { portfolioHandlers } from './portfolio/handlers.ts';
 import { privacyHandlers } from './privacy/handlers.ts';
 import { readingHandlers } from './reading/handlers.ts';
 import { reportHandlers } from './reports/handlers.ts';
@@ -46,6 +47,7 @@ export const handlers: Handlers<Routes> = {
   ...pdfHandlers,
   ...peopleHandlers,
   ...planningHandlers,
+  ...portfolioHandlers,
   ...privacyHandlers,
   ...readingHandlers,
   ...reportHandlers,

@@ -8,10 +8,13 @@ import { deliverNotificationsJob } from './notifications/deliverNotifications.ts
 import { checkPushReceiptsJob } from './notifications/pushTokens.ts';
 import { deleteChildJob } from './ownership/deleteChildJob.ts';
 import { deleteOrganisationJob } from './ownership/deleteOrganisationJob.ts';
+import { buildPortfolioJob } from './portfolio/buildPortfolioJob.ts';
+import { removePortfolioJob } from './portfolio/portfolioFiles.ts';
 import { indexChildDocumentsJob } from './privacy/indexChildDocuments.ts';
 import { warnOfTrialEndJob } from './subscription/warnOfTrialEnd.ts';
 
 export const jobs: Job<never>[] = [
+  buildPortfolioJob,
   checkPushReceiptsJob,
   deleteChildJob,
   deleteOrganisationJob,
@@ -19,6 +22,7 @@ export const jobs: Job<never>[] = [
   deliverNotificationsJob,
   indexChildDocumentsJob,
   markFormOverdueJob,
+  removePortfolioJob,
   sendAdvanceReminderJob,
   sendDailyReportJob,
   sendEmailCodeJob,

@@ -17,6 +17,7 @@ import { parentInputRoutes } from '../parentInput/routes.ts';
 import { pdfRoutes } from '../pdf/routes.ts';
 import { peopleRoutes } from '../people/routes.ts';
 import { planningRoutes } from '../planning/routes.ts';
+import { portfolioRoutes } from '../portfolio/routes.ts';
 import { privacyRoutes } from '../privacy/routes.ts';
 import { readingRoutes } from '../reading/routes.ts';
 import { reportRoutes } from '../reports/routes.ts';
@@ -46,6 +47,7 @@ export const routes = {
   ...pdfRoutes,
   ...peopleRoutes,
   ...planningRoutes,
+  ...portfolioRoutes,
   ...privacyRoutes,
   ...readingRoutes,
   ...reportRoutes,

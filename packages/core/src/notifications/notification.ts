@@ -9,6 +9,7 @@ export const NOTIFICATION_KINDS = [
   'reminder',
   'notice',
   'important_notice',
+  'portfolio',
   'submitted',
   'returned',
   'daily_report',
@@ -16,7 +17,7 @@ export const NOTIFICATION_KINDS = [
 ] as const;
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
 
-export const NOTIFICATION_TARGET_TYPES = ['conversation', 'daily_report', 'document', 'form', 'notice'] as const;
+export const NOTIFICATION_TARGET_TYPES = ['conversation', 'daily_report', 'document', 'form', 'notice', 'portfolio'] as const;
 export type NotificationTargetType = (typeof NOTIFICATION_TARGET_TYPES)[number];
 
 /** What a tap opens. */
@@ -55,6 +56,7 @@ const ACTION_TEXTS: Record<NotificationKind, string> = {
   reminder: 'is waiting for your answers to a form',
   notice: 'posted a notice',
   important_notice: 'posted an important notice',
+  portfolio: 'has offered you your child’s portfolio to download and keep',
   submitted: 'submitted a document for review',
   returned: 'returned your document with a note',
   daily_report: 'sent a daily report',

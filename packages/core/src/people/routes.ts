@@ -101,12 +101,12 @@ export const peopleRoutes = {
     output: object({ dataUri: stringField() }),
   },
   setChildArchived: {
-    summary: 'Archive or restore a child',
+    summary: 'Archive or restore a child; offersPortfolio gives the family 90 days to export a portfolio',
     method: 'PUT',
     path: '/children/:childId/archived',
     roles: ADMIN_ROLES,
     ignoresSubscription: true,
-    input: childIdSchema.shape({ archived: booleanField() }),
+    input: childIdSchema.shape({ archived: booleanField(), offersPortfolio: booleanField().optional() }),
     output: emptySchema,
   },
   setPhotoConsent: {

@@ -1,10 +1,13 @@
 import { formatAge } from '@childcare/core/dates/formatDate.ts';
 import type { JournalOutcomeCode } from '@childcare/core/journal/journal.ts';
 import { getFullName, getShortName } from '@childcare/core/people/child.ts';
+import Download from 'lucide-react-native/icons/download';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useProfile } from '../../app/contexts';
+import { useNavigator } from '../../navigation/useNavigator';
 import { Avatar } from '../../ui/Avatar';
+import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
@@ -28,6 +31,7 @@ interface Props {
 
 export function Journal({ child, hasDays, children }: Props): ReactElement {
   const profile = useProfile();
+  const navigator = useNavigator();
   const today = useToday(child.roomId);
   const [selectedTabName, setSelectedTabName] = useState<TabName>('Stories');
   const [outcomeCode, setOutcomeCode] = useState<JournalOutcomeCode>();
@@ -71,6 +75,14 @@ export function Journal({ child, hasDays, children }: Props): ReactElement {
             <Chip key={name} role="radio" label={name} isSelected={name === tabName} onPress={() => selectTab(name)} />
           ))}
         </Row>
+        <Button
+          label="Portfolio"
+          variant="text"
+          icon={Download}
+          isCompact
+          style={styles.portfolioButton}
+          onPress={() => navigator.open('Portfolio', { childId: child.id })}
+        />
       </Row>
     </Column>
   );
@@ -79,5 +91,6 @@ export function Journal({ child, hasDays, children }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   header: { paddingTop: 4 },
+  portfolioButton: { paddingHorizontal: 4 },
   tabRow: { justifyContent: 'space-between' },
 });

@@ -8,6 +8,7 @@ import { Avatar } from '../../ui/Avatar';
 import { Chip, ChipScroller } from '../../ui/Chip';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
+import { PortfolioOffers } from '../portfolio/PortfolioOffers';
 import { Journal } from './Journal';
 
 export function JournalScreen(): ReactElement {
@@ -20,6 +21,7 @@ export function JournalScreen(): ReactElement {
   if (!child) {
     return (
       <Screen title="Journal" onRefresh={refreshProfile}>
+        <PortfolioOffers />
         <EmptyState
           icon={Sprout}
           title="No journal to show"
@@ -50,6 +52,7 @@ export function JournalScreen(): ReactElement {
             onPress={() => navigator.open('HomePost', { childId: child.id })}
           />
         </ChipScroller>
+        <PortfolioOffers />
       </Journal>
     </Screen>
   );

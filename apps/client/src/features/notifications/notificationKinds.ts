@@ -2,6 +2,7 @@ import { ADMIN_ROLES, PARENT_ROLES, ROLES, STAFF_ROLES, type Role } from '@child
 import type { NotificationKind } from '@childcare/core/notifications/notification.ts';
 import type { LucideIcon } from 'lucide-react-native';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import BookHeart from 'lucide-react-native/icons/book-heart';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
@@ -31,6 +32,7 @@ export const KIND_DETAILS: Record<NotificationKind, KindDetails> = {
   reminder: { label: 'Form reminders', icon: AlarmClock, tone: 'amber', roles: PARENT_ROLES },
   notice: { label: 'Notices', icon: Megaphone, tone: 'blue', roles: PARENT_ROLES },
   important_notice: { label: 'Important notices', icon: TriangleAlert, tone: 'rose', roles: PARENT_ROLES },
+  portfolio: { label: 'Portfolio when leaving', icon: BookHeart, tone: 'green', roles: PARENT_ROLES },
   submitted: { label: 'Documents to review', icon: ClipboardCheck, tone: 'amber', roles: ADMIN_ROLES },
   home_post: { label: 'Posts from home', icon: HeartHandshake, tone: 'green', roles: STAFF_ROLES },
   returned: { label: 'Returned documents', icon: Undo, tone: 'rose', roles: STAFF_ROLES },

@@ -7,5 +7,6 @@ export const TARGET_SCREENS: Record<NotificationTargetType, (targetId: string) =
   daily_report: (attendanceId) => ['DailyReportLink', { attendanceId }],
   document: (docId) => ['Document', { docId }],
   form: (formId) => ['Form', { formId }],
+  portfolio: (childId) => ['Portfolio', { childId }],
   notice: (noticeId) => ['Notice', { noticeId }],
 };

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { Button } from '../../ui/Button';
 import { ConfirmSheet } from '../../ui/ConfirmSheet';
 
@@ -9,9 +9,11 @@ interface Props {
   isArchived: boolean;
   isLoading: boolean;
   onChange(isArchived: boolean): void;
+  /** Options, shown in the confirmation. */
+  children?: ReactNode;
 }
 
-export function ArchiveButton({ name, consequence, isArchived, isLoading, onChange }: Props): ReactElement {
+export function ArchiveButton({ name, consequence, isArchived, isLoading, onChange, children }: Props): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
   if (isArchived) {
     return (
@@ -32,7 +34,9 @@ export function ArchiveButton({ name, consequence, isArchived, isLoading, onChan
             setIsConfirming(false);
             onChange(true);
           }}
-        />
+        >
+          {children}
+        </ConfirmSheet>
       )}
     </>
   );

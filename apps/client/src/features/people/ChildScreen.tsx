@@ -1,13 +1,14 @@
 import type { RouteOutput } from '@childcare/core/api/routes.ts';
 import { formatAge, formatDate } from '@childcare/core/dates/formatDate.ts';
 import { formatBookedWeekdays, getFullName, getShortName, PHOTO_CONSENT_LABELS } from '@childcare/core/people/child.ts';
+import { PORTFOLIO_OFFER_DAY_COUNT } from '@childcare/core/portfolio/portfolio.ts';
 import BookHeart from 'lucide-react-native/icons/book-heart';
 import Cake from 'lucide-react-native/icons/cake';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Camera from 'lucide-react-native/icons/camera';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { QueryBoundary } from '../../api/QueryBoundary';
 import { useRouteMutation } from '../../api/useRouteMutation';
 import { useRouteQuery } from '../../api/useRouteQuery';
@@ -16,7 +17,7 @@ import { useNavigator } from '../../navigation/useNavigator';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { RowGroup } from '../../ui/Card';
-import { ListRow } from '../../ui/ListRow';
+import { ListRow, SwitchRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
 import { ParentInputSection } from '../forms/ParentInputSection';
 import { DeleteChildButton } from '../ownership/DeleteChildButton';
@@ -32,6 +33,7 @@ function ChildProfile({ child, guardians }: RouteOutput<'getChild'>): ReactEleme
   const navigator = useNavigator();
   const today = useToday(child.roomId);
   const setArchived = useRouteMutation('setChildArchived', { invalidates: PEOPLE_ROUTE_NAMES });
+  const [offersPortfolio, setOffersPortfolio] = useState(true);
   const consentSource =
     child.effectivePhotoConsent === child.photoConsent ? 'Photo consent' : 'Photo consent, as chosen by the family';
 
@@ -80,8 +82,17 @@ function ChildProfile({ child, guardians }: RouteOutput<'getChild'>): ReactEleme
           consequence="Their records are hidden from lists, reports and their family."
           isArchived={child.archived}
           isLoading={setArchived.isPending}
-          onChange={(archived) => setArchived.mutate({ childId: child.id, archived })}
-        />
+          onChange={(archived) => setArchived.mutate({ childId: child.id, archived, offersPortfolio })}
+        >
+          <RowGroup>
+            <SwitchRow
+              title="Offer the family a portfolio"
+              subtitle={`They have ${PORTFOLIO_OFFER_DAY_COUNT} days to download it.`}
+              value={offersPortfolio}
+              onChange={setOffersPortfolio}
+            />
+          </RowGroup>
+        </ArchiveButton>
       )}
       {profile.role === 'admin' && child.archived && <DeleteChildButton child={child} />}
     </>

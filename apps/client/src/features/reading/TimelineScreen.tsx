@@ -20,6 +20,7 @@ import { Text } from '../../ui/Text';
 import { WardDayCards } from '../care/WardDayCards';
 import { NoticeCard } from '../notices/NoticeRow';
 import { NotificationBell } from '../notifications/NotificationBell';
+import { PortfolioOffers } from '../portfolio/PortfolioOffers';
 import { getServiceName } from '../rooms/serviceDetails';
 import { TimelineCard } from './TimelineCard';
 import { createTimelineRows, type TimelineRow } from './timelineRows';
@@ -99,6 +100,7 @@ export function TimelineScreen(): ReactElement {
   if (wards.length === 0) {
     return (
       <Screen title="Today" eyebrow={getServiceName(profile)} onRefresh={refreshProfile}>
+        <PortfolioOffers />
         <EmptyState
           icon={Sprout}
           title="Ask your service to link your child"

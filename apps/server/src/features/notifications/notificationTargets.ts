@@ -6,6 +6,7 @@ import { isConversationVisible } from '../../access/conversations.ts';
 import { isDocumentVisible } from '../../access/documents.ts';
 import { isAssignmentVisible } from '../../access/forms.ts';
 import { isNoticeVisible } from '../../access/notices.ts';
+import { isPortfolioOffered } from '../../access/portfolios.ts';
 import { isAnyOf } from '../../access/predicate.ts';
 
 interface TargetDefinition {
@@ -52,6 +53,13 @@ export const NOTIFICATION_TARGETS: Record<NotificationTargetType, TargetDefiniti
     selectSubject: (viewer) => sql`
       select form.title from form where form.id = notification.target_id
         and exists (select from form_assignment where form_id = form.id and ${isAssignmentVisible(viewer)})`,
+  },
+  portfolio: {
+    getPath: (childId) => `children/${childId}/portfolio`,
+    // The notification is created with the offer, so it stays listed until the offer is withdrawn.
+    selectSubject: (viewer) => sql`
+      select 'About ' || ${childName} from child
+      where child.id = notification.target_id and ${isPortfolioOffered(viewer, sql<Date>`notification.created_at`)}`,
   },
   notice: {
     getPath: (noticeId) => `notices/${noticeId}`,

@@ -3,7 +3,7 @@ import type { Context } from '../../context.ts';
 import type { Delivery } from './listDeliveries.ts';
 import { NOTIFICATION_TARGETS } from './notificationTargets.ts';
 
-const EMAILED_KINDS: NotificationKind[] = ['message', 'form', 'reminder', 'important_notice'];
+const EMAILED_KINDS: NotificationKind[] = ['message', 'form', 'reminder', 'important_notice', 'portfolio'];
 
 async function sendEmail({ database, mailer, settings, now }: Context, delivery: Delivery): Promise<void> {
   const text = getNotificationText(delivery.kind, delivery.senderName);

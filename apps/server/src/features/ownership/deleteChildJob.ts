@@ -4,6 +4,7 @@ import type { Context } from '../../context.ts';
 import type { Job } from '../../jobs/jobQueue.ts';
 import { deleteRemovedMediaFilesJob } from '../media/deleteRemovedMediaFiles.ts';
 import { eraseFollowUpNames } from '../planning/programRedaction.ts';
+import { deletePortfolios, isPortfolioAboutChild } from '../portfolio/portfolioFiles.ts';
 import { indexDocument } from '../privacy/indexDocument.ts';
 import { listServiceChildNames } from '../privacy/listServiceChildNames.ts';
 import { eraseChildName } from './eraseChildName.ts';
@@ -58,6 +59,7 @@ async function deleteChild(context: Context, childId: string): Promise<void> {
     return;
   }
   const { orgId, roomId } = child;
+  await deletePortfolios(context, isPortfolioAboutChild(orgId, childId));
   const serviceChildren = await listServiceChildNames(database, orgId, [roomId]);
   const docIdsWithRemovedFiles = await deleteOwnRecords(context, childId);
   const changedDocIds: string[] = [];

@@ -13,6 +13,7 @@ const EXCLUDED_TABLE_NAMES = [
   'mutation',
   'notification',
   'organisation_export',
+  'portfolio',
   'profile_photo',
   'push_token',
   'session',

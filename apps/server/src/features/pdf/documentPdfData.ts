@@ -6,6 +6,18 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { getCopyStorageKey } from '../media/storageKeys.ts';
 
+type PrintableMedia = Omit<MediaView, 'links' | 'bytes'>;
+type ImageExtension = 'jpg' | 'pdf';
+
+export interface PrintableDocument extends Pick<
+  DocumentView,
+  'id' | 'type' | 'title' | 'body' | 'occurredOn' | 'serviceName'
+> {
+  author: { name: string };
+  outcomes: { code: string; title: string }[];
+  media: PrintableMedia[];
+}
+
 export interface PdfPhoto {
   imageName: string;
   aspectRatio: number;
@@ -32,20 +44,23 @@ function collapseWhitespace(text: string): string {
   return text.replace(/\s+/g, ' ').trim();
 }
 
-function hasImage(media: MediaView): boolean {
+function hasImage(media: PrintableMedia): boolean {
   return media.thumbhash !== null;
 }
 
-function getImageName(media: MediaView): string {
-  return `${media.id}.jpg`;
+function getImageName(media: PrintableMedia, extension: ImageExtension): string {
+  return `${media.id}.${extension}`;
 }
 
-function getLabel({ kind, fileName, caption }: MediaView): string {
+function getLabel({ kind, fileName, caption }: PrintableMedia): string {
   const prefix = { photo: null, video: 'Video', file: fileName }[kind];
   return collapseWhitespace([prefix, caption].filter(Boolean).join(' · '));
 }
 
-export function mapDocumentPdfData(document: DocumentView): DocumentPdfData {
+export function mapDocumentPdfData(
+  document: PrintableDocument,
+  imageExtension: ImageExtension = 'jpg',
+): DocumentPdfData {
   const typeLabel = DOCUMENT_TYPE_LABELS[document.type];
   return {
     serviceName: collapseWhitespace(document.serviceName),
@@ -57,7 +72,7 @@ export function mapDocumentPdfData(document: DocumentView): DocumentPdfData {
     body: document.body,
     outcomes: document.outcomes.map(({ code, title }) => ({ code, title })),
     photos: document.media.filter(hasImage).map((media) => ({
-      imageName: getImageName(media),
+      imageName: getImageName(media, imageExtension),
       aspectRatio: media.width / media.height,
       caption: getLabel(media),
     })),
@@ -66,10 +81,14 @@ export function mapDocumentPdfData(document: DocumentView): DocumentPdfData {
 }
 
 /** The renderer's memory follows decoded pixels, so it gets the 1024 px copies. */
-export function mapImageKeys(orgId: string, { id: docId, media }: DocumentView): Record<string, string> {
+export function mapImageKeys(
+  orgId: string,
+  { id: docId, media }: PrintableDocument,
+  imageExtension: ImageExtension = 'jpg',
+): Record<string, string> {
   return Object.fromEntries(
     media
       .filter(hasImage)
-      .map((item) => [getImageName(item), getCopyStorageKey({ orgId, docId, id: item.id }, 'preview')]),
+      .map((item) => [getImageName(item, imageExtension), getCopyStorageKey({ orgId, docId, id: item.id }, 'preview')]),
   );
 }

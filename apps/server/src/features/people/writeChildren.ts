@@ -5,6 +5,7 @@ import { requireSubscription } from '../../access/routePolicy.ts';
 import { ForbiddenError, NotFoundError } from '../../http/errors.ts';
 import type { Handler } from '../../http/handler.ts';
 import { recordAuditEvent } from '../audit/recordAuditEvent.ts';
+import { setPortfolioOffer } from '../portfolio/portfolioOffers.ts';
 import { enqueueIndexingIfRenamed } from '../privacy/indexChildDocuments.ts';
 
 export const saveChild: Handler<'saveChild'> = async (context, { childId, ...input }) => {
@@ -40,12 +41,16 @@ export const saveChild: Handler<'saveChild'> = async (context, { childId, ...inp
   return {};
 };
 
-export const setChildArchived: Handler<'setChildArchived'> = async (context, { childId, archived }) => {
+export const setChildArchived: Handler<'setChildArchived'> = async (
+  context,
+  { childId, archived, offersPortfolio },
+) => {
   if (!archived) {
     requireSubscription(context.actor, 'write');
   }
   await requireChildren(context, [childId]);
   await context.database.updateTable('child').set({ archived }).where('id', '=', childId).execute();
+  await setPortfolioOffer(context, childId, archived && offersPortfolio === true);
   await recordAuditEvent(context, archived ? 'child.archived' : 'child.restored', childId);
   return {};
 };
