@@ -1,3 +1,4 @@
+import { buildAttendanceEvent, recordAttendanceEvents } from '@childcare/test-support/factories/attendance.ts';
 import {
   createFramework,
   createOutcome,
@@ -48,6 +49,19 @@ test('switches between siblings', async () => {
 
   expect(await screen.findByText('Sand')).toBeOnTheScreen();
   expect(screen.queryByText('Clay')).toBeNull();
+});
+
+test('opens a day’s report', async () => {
+  const { educator, parent, ownChild } = await createStories();
+  await recordAttendanceEvents(server, educator, [
+    buildAttendanceEvent(ownChild, 'sign_in', '08:44', { date: '2027-01-05' }),
+  ]);
+  await launchApp({ user: parent, path: 'journal' });
+
+  await press('Days', 'radio');
+  await press(/^Tuesday 5 January/);
+
+  expect(await screen.findByText('Mia’s day')).toBeOnTheScreen();
 });
 
 test('offers a restricted guardian no days', async () => {

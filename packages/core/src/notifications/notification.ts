@@ -17,7 +17,14 @@ export const NOTIFICATION_KINDS = [
 ] as const;
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
 
-export const NOTIFICATION_TARGET_TYPES = ['conversation', 'daily_report', 'document', 'form', 'notice', 'portfolio'] as const;
+export const NOTIFICATION_TARGET_TYPES = [
+  'conversation',
+  'daily_report',
+  'document',
+  'form',
+  'notice',
+  'portfolio',
+] as const;
 export type NotificationTargetType = (typeof NOTIFICATION_TARGET_TYPES)[number];
 
 /** What a tap opens. */

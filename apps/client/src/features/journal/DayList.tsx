@@ -8,6 +8,7 @@ import type { ReactElement } from 'react';
 import { PagedList } from '../../api/PagedList';
 import { usePagedRouteQuery } from '../../api/useRouteQuery';
 import { useProfile } from '../../app/contexts';
+import { useNavigator } from '../../navigation/useNavigator';
 import { GroupedRow } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
 import { ListRow } from '../../ui/ListRow';
@@ -19,6 +20,7 @@ import { MonthHeading } from './MonthHeading';
 import { createMonthRows } from './monthRows';
 
 function DayRow({ child, day: { date, signInAt, signOutAt } }: { child: JournalChild; day: JournalDay }): ReactElement {
+  const navigator = useNavigator();
   const timeZone = getTimeZone(useProfile(), child.roomId);
   if (signInAt === null) {
     return <ListRow title={formatDay(date)} subtitle="Away" icon={House} tone="neutral" />;
@@ -30,6 +32,7 @@ function DayRow({ child, day: { date, signInAt, signOutAt } }: { child: JournalC
       subtitle={signOutAt ? `${signInTime} to ${formatTime(signOutAt, timeZone)}` : `Signed in at ${signInTime}`}
       icon={Sun}
       tone="amber"
+      onPress={() => navigator.open('DailyReport', { childId: child.id, date })}
     />
   );
 }
