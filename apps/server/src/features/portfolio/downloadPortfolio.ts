@@ -8,9 +8,10 @@ import { readFile } from 'node:fs/promises';
 import { Readable } from 'node:stream';
 import { requireSessionActor } from '../../access/actor.ts';
 import { requirePortfolioSubject } from '../../access/portfolios.ts';
+import { requireVisibleRow } from '../../access/predicate.ts';
 import { requireImageAccess, requireSubscription } from '../../access/routePolicy.ts';
 import { checkLink, signLink } from '../../access/signedLinks.ts';
-import { ConflictError, NotFoundError, UnauthenticatedError } from '../../http/errors.ts';
+import { ConflictError, UnauthenticatedError } from '../../http/errors.ts';
 import type { ActorContext, Handler } from '../../http/handler.ts';
 import { recordAuditEvent } from '../audit/recordAuditEvent.ts';
 import { getOriginalStorageKey } from '../media/storageKeys.ts';
@@ -35,15 +36,16 @@ async function requireVolumeFile(
   format: PortfolioFormat,
 ): Promise<VolumeFile> {
   const { database, actor, now } = context;
-  const volume = await database
+  const row = await database
     .selectFrom('portfolioVolume')
     .innerJoin('portfolio', 'portfolio.id', 'portfolioVolume.portfolioId')
     .selectAll('portfolioVolume')
-    .select(['orgId', 'childId'])
+    .select((eb) => ['orgId', 'childId', eb('requesterId', '=', actor.userId).as('isVisible')])
     .where('portfolioVolume.id', '=', volumeId)
-    .where('requesterId', '=', actor.userId)
+    .where('orgId', '=', actor.orgId)
     .where('expiresAt', '>', now)
-    .executeTakeFirstOrThrow(() => new NotFoundError('volumeId', volumeId));
+    .executeTakeFirst();
+  const volume = requireVisibleRow('volumeId', volumeId, row);
   const { childId, volumeNumber, fromDate, toDate } = volume;
   const subject = await requirePortfolioSubject(context, actor, childId);
   const stories = await loadStories(database, subject, volume.docIds);
