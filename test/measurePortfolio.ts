@@ -36,8 +36,6 @@ async function getResidentMegabytes() {
   return Math.round(ownProcesses.reduce((sum, [, , kilobytes]) => sum + kilobytes, 0) / 1024);
 }
 
-// The cache would count the preparation of the photos as the server's memory.
-sharp.cache(false);
 const server = await startTestServer();
 const { educator, parent, ownChild } = await createTwoFamilies(server);
 for (let storyIndex = 0; storyIndex < STORY_COUNT; storyIndex++) {

@@ -1,7 +1,8 @@
 import { formatDate } from '@childcare/core/dates/formatDate.ts';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import { mkdir, readFile, writeFile } from 'node:fs/promises';
+import { mkdir, writeFile } from 'node:fs/promises';
+import sharp from 'sharp';
 import type { PortfolioSubject } from '../../access/portfolios.ts';
 import type { Context } from '../../context.ts';
 import { storePdf } from '../../pdf/renderPdf.ts';
@@ -9,6 +10,9 @@ import { wrapJpegInPdf } from '../../pdf/wrapJpegInPdf.ts';
 import { mapDocumentPdfData, mapImageKeys, type DocumentPdfData } from '../pdf/documentPdfData.ts';
 import { getPortfolioStorageKey, getVolumeStorageKey, type PortfolioLocation } from './portfolioFiles.ts';
 import type { PortfolioStory } from './portfolioStories.ts';
+
+// The renderer holds about four copies of every image's bytes, so this bounds its memory.
+const BOOK_JPEG_QUALITY = 65;
 
 export interface VolumeSource {
   location: PortfolioLocation;
@@ -63,14 +67,12 @@ export async function renderVolume(
   for (const [index, story] of stories.entries()) {
     for (const [name, jpegKey] of Object.entries(mapImageKeys(location.orgId, story, 'pdf'))) {
       const imageKey = `${imageDirectoryKey}/${name}`;
-      await writeFile(
-        mediaStorage.getPath(imageKey),
-        await wrapJpegInPdf(await readFile(mediaStorage.getPath(jpegKey))),
-      );
+      const jpeg = await sharp(mediaStorage.getPath(jpegKey)).jpeg({ quality: BOOK_JPEG_QUALITY }).toBuffer();
+      await writeFile(mediaStorage.getPath(imageKey), await wrapJpegInPdf(jpeg));
       imageKeysByName[name] = imageKey;
     }
-    // The renderer, which reports no progress, counts as the second half.
-    await reportProgress((index + 1) / stories.length / 2);
+    // The renderer, which reports no progress, counts as the last quarter.
+    await reportProgress((0.75 * (index + 1)) / stories.length);
   }
   const pdfSource = { templateName: 'portfolio', data: mapPortfolioPdfData(source), imageKeysByName };
   await storePdf(context, pdfSource, getVolumeStorageKey(location, volumeNumber));
