@@ -24,7 +24,8 @@ interface TypeCountsProps {
 }
 
 export function TypeCounts({ counts, onOpen }: TypeCountsProps): ReactElement {
-  const tileSize = useLayout() === 'phone' ? 36 : 48;
+  const { tileSize, flexBasis } =
+    useLayout() === 'phone' ? { tileSize: 36, flexBasis: 160 } : { tileSize: 48, flexBasis: 188 };
   return (
     <Row gap={10} wraps style={styles.typeCounts}>
       {counts.map(({ type, documentCount }) => (
@@ -32,7 +33,7 @@ export function TypeCounts({ counts, onOpen }: TypeCountsProps): ReactElement {
           key={type}
           role="button"
           aria-label={`${DOCUMENT_TYPE_PLURAL_LABELS[type]}: ${documentCount}`}
-          style={styles.typeCount}
+          style={{ flexGrow: 1, flexBasis }}
           onPress={() => onOpen(type)}
         >
           <Card style={styles.typeCountCard}>
@@ -114,7 +115,6 @@ export function QualityAreasCard({ areas, onOpen }: QualityAreasProps): ReactEle
 
 const styles = StyleSheet.create({
   typeCounts: { alignItems: 'stretch' },
-  typeCount: { flexGrow: 1, flexBasis: 160 },
   typeCountCard: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: 10, padding: 12 },
   registerText: { flexGrow: 1, flexShrink: 1, flexBasis: 260 },
 });
