@@ -1,5 +1,6 @@
 import type { SubscriptionStatus } from '@childcare/core/subscription/subscriptionAccess.ts';
 import type { Server } from '@childcare/server/createServer.ts';
+import { InvalidInputError } from '@childcare/server/http/errors.ts';
 import type { BillingProvider, SubscriptionEvent } from '@childcare/server/providers/billingProvider.ts';
 import { renderCheckoutPage } from '@childcare/server/features/subscription/renderCheckoutPage.ts';
 import { addMonths } from 'date-fns/addMonths';
@@ -48,6 +49,9 @@ export function createFakeBilling(clock: Clock): FakeBilling {
       actions: Object.entries(OUTCOMES).map(([name, { label }]) => ({ label, url: `/fake-billing/${orgId}/${name}` })),
     }),
     async handleEvent({ body }) {
+      if (body.length === 0) {
+        throw new InvalidInputError('invalid_input', 'the event has no body');
+      }
       const event = JSON.parse(body.toString()) as SubscriptionEvent;
       return { ...event, renewsAt: new Date(event.renewsAt), occurredAt: new Date(event.occurredAt) };
     },

@@ -12,16 +12,13 @@ import { routeNames, routes } from '@childcare/core/api/routes.ts';
 import { createEducator, createRoom, createTwoFamilies, updateRow } from '@childcare/test-support/factories/people.ts';
 import { setUpTestServer } from '@childcare/test-support/setUpTestServer.ts';
 import { describe, expect, test } from '@jest/globals';
-import { readdirSync } from 'node:fs';
+import { loadEntries } from './loadEntries.ts';
 
 const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 const server = setUpTestServer();
-const entries = {};
-for (const fileName of readdirSync(new URL('entries', import.meta.url))) {
-  Object.assign(entries, (await import(`./entries/${fileName}`)).default);
-}
+const entries = await loadEntries();
 
 const outsiderFactories = {
   otherOrganisationAdmin: async () => {
