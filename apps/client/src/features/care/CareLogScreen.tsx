@@ -104,7 +104,13 @@ export function CareLogScreen(): ReactElement {
     />
   );
   const bulkButton = bulkOption && (
-    <Button label={bulkOption.label} variant="text" isCompact onPress={() => updateChoices(bulkOption.choices)} />
+    <Button
+      label={bulkOption.label}
+      variant="text"
+      isCompact
+      disabled={Object.keys(bulkOption.choices).length === 0}
+      onPress={() => updateChoices(bulkOption.choices)}
+    />
   );
   const log = (
     <>

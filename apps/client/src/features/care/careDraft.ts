@@ -31,9 +31,9 @@ export interface CareDraft extends SharedDetails {
 }
 
 const ATE_ALL: CareOption = { label: 'All', choice: { type: 'meal', mealAmount: 'all' } };
-const APPLIED: CareOption = { label: 'Applied', choice: { type: 'sunscreen' } };
-const ASLEEP: CareOption = { label: 'Asleep', choice: { type: 'sleep_start' } };
-const CHECKED: CareOption = { label: 'Checked', choice: { type: 'sleep_check' } };
+const APPLIED: CareOption = { label: 'Mark applied', choice: { type: 'sunscreen' } };
+const ASLEEP: CareOption = { label: 'Start sleep', choice: { type: 'sleep_start' } };
+const CHECKED: CareOption = { label: 'Check', choice: { type: 'sleep_check' } };
 
 export function listOptions(category: Exclude<CareCategory, 'bottle'>, day: CareDay): CareOption[] {
   switch (category) {
@@ -44,7 +44,7 @@ export function listOptions(category: Exclude<CareCategory, 'bottle'>, day: Care
         ATE_ALL,
       ];
     case 'sleep':
-      return day.openSleep ? [CHECKED, { label: 'Awake', choice: { type: 'sleep_end' } }] : [ASLEEP];
+      return day.openSleep ? [CHECKED, { label: 'End sleep', choice: { type: 'sleep_end' } }] : [ASLEEP];
     case 'toileting':
       return [
         { label: 'Dry', choice: { type: 'toileting', toiletingResult: 'dry' } },
@@ -69,7 +69,7 @@ export function getChoice({ category, choices }: CareDraft, day: CareDay): CareC
   return isStale ? undefined : choice;
 }
 
-/** The action that gives the same choice to every child who has none. Undefined when it would change nothing. */
+/** The action that gives the same choice to every child who has none. Toileting and bottles have no such action. */
 export function findBulkOption(
   draft: CareDraft,
   days: CareDay[],
@@ -85,10 +85,10 @@ export function findBulkOption(
     toileting: undefined,
     bottle: undefined,
   }[draft.category];
-  const unsetDays = action?.days.filter((day) => !getChoice(draft, day) && listSavedMeals(draft, day).length === 0);
-  if (!action || !unsetDays?.length) {
+  if (!action) {
     return undefined;
   }
+  const unsetDays = action.days.filter((day) => !getChoice(draft, day) && listSavedMeals(draft, day).length === 0);
   const choices = Object.fromEntries(unsetDays.map((day) => [day.child.id, action.option.choice]));
   return { label: action.label, choices };
 }
