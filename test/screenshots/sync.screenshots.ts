@@ -23,6 +23,8 @@ defineScreenshots({
     await page.getByRole('button', { name: /^Use for all/ }).click();
     await page.getByText('Tagged all 3').waitFor();
     await page.getByRole('button', { name: 'Save observation' }).click();
+    await page.getByRole('button', { name: /^Retry/ }).waitFor();
+    await page.goBack();
     await page
       .getByRole('button', { name: /couldn’t be sent/ })
       .filter({ visible: true })

@@ -1,5 +1,6 @@
 import { Toaster } from 'burnt/web';
 import type { ReactElement } from 'react';
+import { createPortal } from 'react-dom';
 import { useTheme } from './theme';
 import { FONTS, RADIUS } from './tokens';
 
@@ -13,5 +14,6 @@ export function ToastHost(): ReactElement {
     background: colors.text,
     color: colors.background,
   };
-  return <Toaster position="top-center" toastOptions={{ style }} />;
+  // Sheets are children of the body too, and would otherwise cover the toasts.
+  return createPortal(<Toaster position="top-center" toastOptions={{ style }} />, document.body);
 }
