@@ -60,7 +60,7 @@ export function OutcomeFilter({ childName, outcomeCode, onChange }: Props): Reac
   }
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <Text variant="heading" role="heading" aria-level={2}>
         Explore {childName}’s learning
       </Text>
@@ -73,6 +73,7 @@ export function OutcomeFilter({ childName, outcomeCode, onChange }: Props): Reac
 }
 
 const styles = StyleSheet.create({
+  card: { gap: 0 },
   caption: { paddingBottom: 6 },
   target: { minHeight: MIN_TARGET_SIZE, paddingVertical: 4, justifyContent: 'center', borderRadius: RADIUS.pill },
   pill: { minHeight: 36, paddingHorizontal: 12, borderRadius: RADIUS.pill },

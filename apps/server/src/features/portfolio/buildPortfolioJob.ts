@@ -37,6 +37,7 @@ async function buildPortfolio(context: Context, portfolio: Selectable<Tables['po
   for (const [index, stories] of volumes.entries()) {
     const volume = {
       volumeNumber: index + 1,
+      photoCount: stories.reduce((sum, story) => sum + story.photoCount, 0),
       fromDate: stories.at(0)?.occurredOn ?? portfolio.fromDate,
       toDate: stories.at(-1)?.occurredOn ?? portfolio.toDate,
     };
@@ -56,7 +57,6 @@ async function buildPortfolio(context: Context, portfolio: Selectable<Tables['po
         id: randomUUID(),
         portfolioId,
         docIds: stories.map(({ id }) => id),
-        photoCount: stories.reduce((sum, story) => sum + story.photoCount, 0),
         contentHash: getContentHash(stories),
       })
       .execute();

@@ -11,8 +11,8 @@ import { mapDocumentPdfData, mapImageKeys, type DocumentPdfData } from '../pdf/d
 import { getPortfolioStorageKey, getVolumeStorageKey, type PortfolioLocation } from './portfolioFiles.ts';
 import type { PortfolioStory } from './portfolioStories.ts';
 
-// The renderer holds about four copies of every image's bytes, so this bounds its memory.
 const BOOK_JPEG_QUALITY = 65;
+const MAX_FULL_SIZE_PHOTO_COUNT = 400;
 
 export interface VolumeSource {
   location: PortfolioLocation;
@@ -21,6 +21,7 @@ export interface VolumeSource {
   fromDate: string;
   toDate: string;
   volumeNumber: number;
+  photoCount: number;
   volumeCount: number;
 }
 
@@ -53,6 +54,15 @@ function mapPortfolioPdfData({
   };
 }
 
+/** The renderer holds nearly five copies of every image's bytes, so a large volume gets about half the pixels. */
+function compressPhoto(jpegPath: string, volumePhotoCount: number): Promise<Buffer> {
+  const maxSide = volumePhotoCount > MAX_FULL_SIZE_PHOTO_COUNT ? 720 : 1024;
+  return sharp(jpegPath)
+    .resize(maxSide, maxSide, { fit: 'inside', withoutEnlargement: true })
+    .jpeg({ quality: BOOK_JPEG_QUALITY })
+    .toBuffer();
+}
+
 export async function renderVolume(
   context: Context,
   source: VolumeSource,
@@ -67,7 +77,7 @@ export async function renderVolume(
   for (const [index, story] of stories.entries()) {
     for (const [name, jpegKey] of Object.entries(mapImageKeys(location.orgId, story, 'pdf'))) {
       const imageKey = `${imageDirectoryKey}/${name}`;
-      const jpeg = await sharp(mediaStorage.getPath(jpegKey)).jpeg({ quality: BOOK_JPEG_QUALITY }).toBuffer();
+      const jpeg = await compressPhoto(mediaStorage.getPath(jpegKey), source.photoCount);
       await writeFile(mediaStorage.getPath(imageKey), await wrapJpegInPdf(jpeg));
       imageKeysByName[name] = imageKey;
     }
