@@ -89,6 +89,22 @@ describe.each(['parent', 'educator'])('exported by the %s', (role) => {
   });
 });
 
+test('starts a second volume after 800 photos', async () => {
+  for (let day = 1; day <= 27; day++) {
+    const story = await createStory({ occurredOn: `2026-12-${String(day).padStart(2, '0')}` });
+    for (let photoIndex = 0; photoIndex < 30; photoIndex++) {
+      await createPhoto(server, { document: story, children: [fixture.ownChild] });
+    }
+  }
+
+  const { volumes } = await buildPortfolio();
+
+  expect(volumes).toMatchObject([
+    { fromDate: '2026-12-01', toDate: '2026-12-26', storyCount: 26, photoCount: 780 },
+    { fromDate: '2026-12-27', toDate: '2027-01-05', storyCount: 2, photoCount: 30 },
+  ]);
+}, 180_000);
+
 test('prints a post from home only for its author', async () => {
   const post = { docId: randomUUID(), childId: fixture.ownChild.id, text: 'At the beach', mediaIds: [] };
   await server.createApiClient(fixture.parent).createHomePost(post);
