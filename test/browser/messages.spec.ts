@@ -4,11 +4,19 @@ import { createTwoFamilies } from '@childcare/test-support/factories/people.ts';
 
 const POLL_INTERVAL_MS = 30_000;
 
-/** The educator uses `page` on the first server, and the parent a browser of their own on a second one. */
+let secondaryServer;
+
+test.beforeEach(async ({ server }) => {
+  secondaryServer = await server.startSecondaryServer();
+});
+
+test.afterEach(() => secondaryServer.stop());
+
+/** The educator uses `page` on the first server, and the parent a browser of their own on a second process. */
 async function openConversationOnTwoServers({ page, browser, server }) {
   const { educator, parent, ownChild } = await createTwoFamilies(server);
   const conversationId = await createMessage(server, { sender: parent, recipient: educator, child: ownChild });
-  const secondaryUrl = `${await server.startSecondaryServer()}/app/`;
+  const secondaryUrl = `${secondaryServer.url}/app/`;
   const parentPage = await (await browser.newContext({ baseURL: secondaryUrl })).newPage();
   await Promise.all([signIn(page, educator), signIn(parentPage, parent)]);
   await parentPage.goto(`messages/${conversationId}`);

@@ -24,7 +24,7 @@ defineScreenshots({
     await page.getByText('Tagged all 3').waitFor();
     await page.getByRole('button', { name: 'Save observation' }).click();
     await page.getByRole('button', { name: /^Retry/ }).waitFor();
-    await page.goBack();
+    await page.getByLabel(/back$/i).filter({ visible: true }).click();
     await page
       .getByRole('button', { name: /couldn’t be sent/ })
       .filter({ visible: true })

@@ -8,7 +8,9 @@ import { createSmtpMailer } from '@childcare/server/providers/mailer.ts';
 import { createDiskMediaStorage } from '@childcare/server/providers/mediaStorage.ts';
 import { hash } from '@node-rs/argon2';
 import assert from 'node:assert';
+import { fork } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -55,7 +57,6 @@ export async function startTestServer({ clock = new TestClock(Date.now()), ...se
   const { app, dependencies } = await createServer(options);
   billingProvider.attach({ app, dependencies });
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
-  const secondaryApps = [];
   const sessionsByUserId = new Map();
 
   async function insertSession(user) {
@@ -115,18 +116,25 @@ export async function startTestServer({ clock = new TestClock(Date.now()), ...se
       return parseResponse(response.status, await response.text());
     },
 
-    /** Starts another server on the same database and media directory, and returns its URL. */
+    /** Starts a server process on the same database and media directory, with the real clock. It also takes jobs. */
     async startSecondaryServer() {
-      const secondary = await createServer(options);
-      secondaryApps.push(secondary.app);
-      return secondary.app.listen({ host: '127.0.0.1', port: 0 });
+      const { settings, webAppDirectory } = options;
+      const argument = JSON.stringify({
+        databaseUrl,
+        mediaDirectory,
+        settings,
+        webAppDirectory,
+        smtpUrl: inbox.smtpUrl,
+      });
+      const child = fork(path.join(import.meta.dirname, 'secondaryServerProcess.ts'), [argument], { execArgv: [] });
+      const exit = once(child, 'exit');
+      const [secondaryUrl] = await once(child, 'message');
+      return { url: secondaryUrl, stop: () => child.kill() && exit };
     },
 
     async stop() {
-      for (const runningApp of [...secondaryApps, app]) {
-        runningApp.server.closeAllConnections();
-        await runningApp.close();
-      }
+      app.server.closeAllConnections();
+      await app.close();
       await Promise.all([database.destroy(), inbox.close(), rm(mediaDirectory, { recursive: true })]);
       await drop();
     },

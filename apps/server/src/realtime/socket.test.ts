@@ -16,12 +16,13 @@ async function createDocumentChannel() {
 
 test('delivers an event to a socket on another server process', async () => {
   const { parent, channel } = await createDocumentChannel();
-  const socket = await openTestSocket(server, parent, await server.startSecondaryServer());
+  const secondaryServer = await server.startSecondaryServer();
+  const socket = await openTestSocket(server, parent, secondaryServer.url);
   await socket.subscribe(channel);
 
   await publishEvent(server.database, { channel, name: 'like.changed' });
 
-  expect(await socket.waitForMessage(({ type }) => type === 'event')).toEqual({
+  expect(await socket.waitForMessage(({ type }) => type === 'event').finally(secondaryServer.stop)).toEqual({
     type: 'event',
     channel,
     name: 'like.changed',
