@@ -22,9 +22,11 @@ const entries = await loadEntries();
 
 const outsiderFactories = {
   otherOrganisationAdmin: async () => {
-    const { admin, ownChild, parent } = await createTwoFamilies(server);
+    const { admin, educator, ownChild, parent } = await createTwoFamilies(server);
     await updateRow(server, 'child', ownChild.id, { firstName: 'Ava' });
     await updateRow(server, 'appUser', parent.id, { name: 'Jo Singh' });
+    // A second admin, because an organisation's last one may not close their account.
+    await updateRow(server, 'appUser', educator.id, { role: 'admin' });
     return admin;
   },
   otherRoomEducator: async ({ service }) =>
