@@ -69,7 +69,7 @@ function createAdminScenario(expectedText, getPath, act = async () => {}) {
     await signIn(centre.admin);
     await page.goto(await getPath(centre, server));
     await act(page);
-    await page.getByText(expectedText).first().waitFor();
+    await page.getByText(expectedText).filter({ visible: true }).first().waitFor();
   };
 }
 
