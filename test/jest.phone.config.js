@@ -1,5 +1,6 @@
 import { createRequire } from 'node:module';
 import path from 'node:path';
+import { WORKER_COUNT } from './support/workerCount.js';
 
 const require = createRequire(import.meta.url);
 const rootDir = path.join(import.meta.dirname, '..');
@@ -44,4 +45,8 @@ function createProject(platform) {
   };
 }
 
-export default { projects: [createProject('ios'), createProject('android')], testTimeout: 90_000 };
+export default {
+  projects: [createProject('ios'), createProject('android')],
+  maxWorkers: WORKER_COUNT,
+  testTimeout: 90_000,
+};

@@ -1,3 +1,5 @@
+import { WORKER_COUNT } from './support/workerCount.js';
+
 export default {
   displayName: 'server',
   rootDir: '..',
@@ -6,5 +8,6 @@ export default {
   testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/acceptance/', '<rootDir>/test/phone/'],
   extensionsToTreatAsEsm: ['.ts'],
   transform: { '\\.ts$': ['babel-jest', { presets: ['@babel/preset-typescript'], configFile: false, babelrc: false }] },
+  maxWorkers: WORKER_COUNT,
   testTimeout: 60_000,
 };

@@ -1,9 +1,11 @@
 import { defineConfig } from '@playwright/test';
 import { findChromium } from '../dev/findChromium.ts';
+import { WORKER_COUNT } from './support/workerCount.js';
 
 export default defineConfig({
   globalSetup: './support/browser/buildWebApp.ts',
   outputDir: '../artifacts/playwright',
+  workers: Math.min(2, WORKER_COUNT),
   reporter: 'list',
   timeout: 90_000,
   expect: { timeout: 15_000 },
