@@ -1,10 +1,10 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactElement } from 'react';
 import { Chip } from '../../ui/Chip';
-import { useSharePdf } from './useSharePdf';
+import { useShareExport } from './useShareExport';
 
 export function ExportPdfButton({ docId }: { docId: string }): ReactElement {
-  const { mutate, isPending } = useSharePdf((api) => api.exportDocumentPdf({ docId }));
+  const { mutate, isPending } = useShareExport((api) => api.exportDocumentPdf({ docId }));
   return (
     <Chip
       label={isPending ? 'Exporting…' : 'Export PDF'}

@@ -17,7 +17,7 @@ import { SelectChip } from '../../ui/Select';
 import { CardsSkeleton } from '../../ui/Skeleton';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { useSharePdf } from '../pdf/useSharePdf';
+import { useShareExport } from '../pdf/useShareExport';
 import { useRefetchOnFocus } from '../reading/useRefetchOnFocus';
 import { useRoomOptions } from '../rooms/useRoomOptions';
 import { useRoomSelection } from '../rooms/useRoomSelection';
@@ -56,7 +56,7 @@ function RoomProgram({ roomId }: { roomId: string }): ReactElement {
   const roomFollowUps = useFollowUps(query.data?.followUps).filter((followUp) => followUp.roomId === roomId);
   const days = listProgramDays(weekStart, roomFollowUps);
   const hasFollowUps = days.some((day) => day.followUps.length > 0);
-  const pdfExport = useSharePdf((api) => api.exportProgramPdf({ roomId, date: weekStart }));
+  const pdfExport = useShareExport((api) => api.exportProgramPdf({ roomId, date: weekStart }));
   useRefetchOnFocus('getProgram');
 
   const actions = hasFollowUps && (

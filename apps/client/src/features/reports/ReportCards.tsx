@@ -15,7 +15,7 @@ import { Section } from '../../ui/Section';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
-import { useSharePdf } from '../pdf/useSharePdf';
+import { useShareExport } from '../pdf/useShareExport';
 import { DOCUMENT_TYPE_APPEARANCES } from '../reading/DocumentBadges';
 
 interface TypeCountsProps {
@@ -52,8 +52,8 @@ export function TypeCounts({ counts, onOpen }: TypeCountsProps): ReactElement {
 }
 
 export function RegisterCard({ scope }: { scope: ReportScope }): ReactElement {
-  const pdfExport = useSharePdf((api) => api.exportRegisterPdf(scope));
-  const csvExport = useSharePdf((api) => api.exportRegisterCsv(scope));
+  const pdfExport = useShareExport((api) => api.exportRegisterPdf(scope));
+  const csvExport = useShareExport((api) => api.exportRegisterCsv(scope));
   return (
     <Card>
       <Row gap={12} wraps>

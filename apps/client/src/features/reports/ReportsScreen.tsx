@@ -16,7 +16,7 @@ import { Screen } from '../../ui/Screen';
 import { SelectChip } from '../../ui/Select';
 import { CardsSkeleton } from '../../ui/Skeleton';
 import { Column } from '../../ui/Stack';
-import { useSharePdf } from '../pdf/useSharePdf';
+import { useShareExport } from '../pdf/useShareExport';
 import { OptionFilterChip } from '../reading/FilterChip';
 import { useRefetchOnFocus } from '../reading/useRefetchOnFocus';
 import { useRoomChildren } from '../rooms/useRoomChildren';
@@ -45,7 +45,7 @@ function RoomReport({ roomId }: { roomId: string }): ReactElement {
   const childId = children.find(({ id }) => id === chosenChildId)?.id;
   const scope: ReportScope = { ...range, ...(childId === undefined ? { roomId } : { childId }) };
   const query = useRouteQuery('getReport', { ...scope, frameworkId });
-  const pdfExport = useSharePdf((api) => api.exportReportPdf({ ...scope, frameworkId }));
+  const pdfExport = useShareExport((api) => api.exportReportPdf({ ...scope, frameworkId }));
   useRefetchOnFocus('getReport');
 
   function openDocuments(filters: Omit<DocumentFilters, 'search'>): void {

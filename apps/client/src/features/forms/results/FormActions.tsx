@@ -14,7 +14,7 @@ import { Chip } from '../../../ui/Chip';
 import { ConfirmSheet } from '../../../ui/ConfirmSheet';
 import { ListRow } from '../../../ui/ListRow';
 import { Sheet } from '../../../ui/Sheet';
-import { useSharePdf } from '../../pdf/useSharePdf';
+import { useShareExport } from '../../pdf/useShareExport';
 
 function FormActionsSheet({ form, onClose }: { form: FormDetails; onClose(): void }): ReactElement {
   const navigator = useNavigator();
@@ -64,7 +64,7 @@ function FormActionsSheet({ form, onClose }: { form: FormDetails; onClose(): voi
 
 export function FormActions({ form }: { form: FormDetails }): ReactElement {
   const canWrite = useProfile().organisation.subscriptionAccess === 'full';
-  const csvExport = useSharePdf((api) => api.exportFormCsv({ formId: form.id }));
+  const csvExport = useShareExport((api) => api.exportFormCsv({ formId: form.id }));
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>

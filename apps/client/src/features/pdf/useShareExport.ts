@@ -5,14 +5,14 @@ import type { UserApi } from '../../api/createUserApi';
 import { getErrorMessage } from '../../api/errorMessages';
 import { useUserScope } from '../../app/contexts';
 
-/** Requests a PDF, then opens it in the share sheet on phones or downloads it on computers. */
-export function useSharePdf(requestPdf: (api: UserApi) => Promise<Response>): UseMutationResult<void, Error, void> {
+/** Requests a PDF or a CSV file, then opens it in the share sheet on phones or downloads it on computers. */
+export function useShareExport(requestFile: (api: UserApi) => Promise<Response>): UseMutationResult<void, Error, void> {
   const { api, device } = useUserScope();
   return useMutation({
     async mutationFn() {
-      const response = await requestPdf(api);
+      const response = await requestFile(api);
       const body = await response.arrayBuffer().catch((cause: unknown) => {
-        throw new NetworkError('the response body of the PDF was interrupted', { cause });
+        throw new NetworkError('the response body of the export was interrupted', { cause });
       });
       await device.sharing.shareBytes(new Uint8Array(body), getAttachmentFileName(response));
     },
